@@ -1,0 +1,20 @@
+// Specified values.
+export const ACCELERATION_THRESHOLD_G = 2.5;
+export const GYRO_THRESHOLD_RAD_S = 8;
+export const LOCKOUT_MS = 400;
+export const PRONATION_THRESHOLD_RAD_S = 10;
+export const NEAR_PRONATION_THRESHOLD_RAD_S = 7;
+export const PRONATION_WINDOW_MS = 150;
+export const EFFECTIVE_LEVER_M = 0.9;
+export const KMH_PER_M_S = 3.6;
+export const MIN_SPEED_KMH = 20;
+export const MAX_SPEED_KMH = 420;
+
+/** The wind-up has its own, lower acceleration peak, so the detector waits for a higher one. */
+export const PEAK_CONFIRMATION_MS = 120;
+
+/** The sensors are not sampled at one instant, so one 100 Hz sample after the peak counts. */
+export const PRONATION_TOLERANCE_MS = 10;
+
+/** A longer interval between samples could hide a whole stroke, so it is a gap. */
+export const MAX_SAMPLE_INTERVAL_MS = 100;
