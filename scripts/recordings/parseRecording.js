@@ -13,7 +13,10 @@ const createRowError = (fileName, rowNumber, cause) =>
   new RecordingError(`${fileName}, row ${rowNumber}: ${cause}`);
 
 const parseRecords = (text, fileName) => {
-  const { data, errors } = Papa.parse(text, { delimitersToGuess: DELIMITERS, delimiter: findDelimiter(text) });
+  const { data, errors } = Papa.parse(text, {
+    delimitersToGuess: DELIMITERS,
+    delimiter: findDelimiter(text),
+  });
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) throw createRowError(fileName, quoteError.row + 1, quoteError.message);
 
@@ -23,7 +26,8 @@ const parseRecords = (text, fileName) => {
 };
 
 const findDelimiter = (text) =>
-  Papa.parse(text, { delimitersToGuess: DELIMITERS, skipEmptyLines: 'greedy', preview: 10 }).meta.delimiter;
+  Papa.parse(text, { delimitersToGuess: DELIMITERS, skipEmptyLines: 'greedy', preview: 10 }).meta
+    .delimiter;
 
 const findColumnIndexes = ({ cells, rowNumber }, fileName) => {
   const headerNames = cells.map((cell) => cell.trim().toLowerCase());

@@ -1,4 +1,4 @@
-// Specified values.
+// Specified values. A value that refines the specification is declared beside its rule.
 export const ACCELERATION_THRESHOLD_G = 2.5;
 export const GYRO_THRESHOLD_RAD_S = 8;
 export const LOCKOUT_MS = 400;
@@ -10,11 +10,13 @@ export const KMH_PER_M_S = 3.6;
 export const MIN_SPEED_KMH = 20;
 export const MAX_SPEED_KMH = 420;
 
+// Values that several rules share.
+
 /** The wind-up has its own, lower acceleration peak, so the detector waits for a higher one. */
 export const PEAK_CONFIRMATION_MS = 120;
 
-/** The sensors are not sampled at one instant, so one 100 Hz sample after the peak counts. */
-export const PRONATION_TOLERANCE_MS = 10;
-
 /** A longer interval between samples could hide a whole stroke, so it is a gap. */
 export const MAX_SAMPLE_INTERVAL_MS = 100;
+
+/** The fast part of a stroke, relative to the acceleration peak. */
+export const STROKE_WINDOW = { startMs: -100, endMs: 100 };

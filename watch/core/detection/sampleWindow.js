@@ -1,3 +1,6 @@
+// A sample is `{ timeMs, ax, ay, az, gx, gy, gz }`, in g and rad/s.
+// A candidate is `{ peak, samples }`: the sample at an acceleration peak and those around it.
+
 export const calculateMagnitude = (x, y, z) => Math.sqrt(x * x + y * y + z * z);
 
 export const getAccelerationG = (sample) => calculateMagnitude(sample.ax, sample.ay, sample.az);
@@ -5,11 +8,11 @@ export const getAccelerationG = (sample) => calculateMagnitude(sample.ax, sample
 export const getGyroRadS = (sample) => calculateMagnitude(sample.gx, sample.gy, sample.gz);
 
 /** Returns the samples from `window.startMs` to `window.endMs` after the peak, inclusive. */
-export const selectSamples = (history, peakTimeMs, window) =>
-  history.filter((sample) => {
-    const offsetMs = sample.timeMs - peakTimeMs;
-    return offsetMs >= window.startMs && offsetMs <= window.endMs;
-  });
+export const selectSamples = (candidate, window) => {
+  const startTimeMs = candidate.peak.timeMs + window.startMs;
+  const endTimeMs = candidate.peak.timeMs + window.endMs;
+  return candidate.samples.filter(({ timeMs }) => timeMs >= startTimeMs && timeMs <= endTimeMs);
+};
 
 /** Returns 0 when `samples` is empty. */
 export const calculateMean = (samples, getValue) => {
@@ -24,3 +27,15 @@ export const calculatePeak = (samples, getValue) => {
   for (const sample of samples) peak = Math.max(peak, getValue(sample));
   return peak;
 };
+
+export const calculateMeanRotation = (samples) => ({
+  gx: calculateMean(samples, (sample) => sample.gx),
+  gy: calculateMean(samples, (sample) => sample.gy),
+  gz: calculateMean(samples, (sample) => sample.gz),
+});
+
+export const calculateRotationDotProduct = (first, second) =>
+  first.gx * second.gx + first.gy * second.gy + first.gz * second.gz;
+
+/** The arm's rotation through space, without the forearm's rotation about its own axis. */
+export const getSweepRadS = (rotation) => calculateMagnitude(0, rotation.gy, rotation.gz);
