@@ -1,0 +1,37 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppErrorBoundary from './src/components/AppErrorBoundary';
+import ServicesContext from './src/context/Services.context';
+import RootNavigator from './src/navigation/RootNavigator';
+import HealthSyncProvider from './src/providers/HealthSyncProvider';
+import ProfileProvider from './src/providers/ProfileProvider';
+import RemindersProvider from './src/providers/RemindersProvider';
+import SessionsProvider from './src/providers/SessionsProvider';
+import ThemeProvider from './src/providers/ThemeProvider';
+import ToastProvider from './src/providers/ToastProvider';
+
+const App = ({ services }) => (
+  <ServicesContext value={services}>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <AppErrorBoundary>
+            <ToastProvider>
+              <ProfileProvider>
+                <SessionsProvider>
+                  <HealthSyncProvider>
+                    <RemindersProvider>
+                      <RootNavigator />
+                    </RemindersProvider>
+                  </HealthSyncProvider>
+                </SessionsProvider>
+              </ProfileProvider>
+            </ToastProvider>
+          </AppErrorBoundary>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  </ServicesContext>
+);
+
+export default App;

@@ -1,0 +1,17 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const findChromiumPath = () => {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
+  }
+  return executablePath;
+};
+
+module.exports = { findChromiumPath };

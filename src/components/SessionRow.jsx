@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import { getSessionDay } from '../domain/localDay';
+import { calculatePronationPercent } from '../domain/rates';
+import {
+  formatCount,
+  formatDuration,
+  formatInteger,
+  formatMaxSpeed,
+  formatPercent,
+  formatRelativeDay,
+  formatSessionTime,
+  getDurationQuantity,
+  pluralizeNoun,
+} from '../helpers/format.helper';
+import useStyles from '../hooks/useStyles';
+import { createSessionRowStyles } from '../styles/sessionRow.styles';
+import AppText from './common/AppText';
+import Chip from './common/Chip';
+import ProgressRing from './common/ProgressRing';
+import Quantity from './common/Quantity';
+import Touchable from './common/Touchable';
+
+const QUANTITY_VARIANTS = { variant: 'numeralSmall', unitVariant: 'footnote' };
+
+const SessionRow = ({ session, today, hasRecord, ...touchableProps }) => {
+  const styles = useStyles(createSessionRowStyles);
+
+  const { swingCount, activeSeconds } = session;
+  const dayText = formatRelativeDay(getSessionDay(session), today);
+  const timeText = formatSessionTime(session);
+  const pronationPercent = calculatePronationPercent(session);
+  const labelParts = [
+    `${dayText} ${timeText}`,
+    formatCount(swingCount, 'swing'),
+    formatDuration(activeSeconds),
+    swingCount > 0 && `${formatMaxSpeed(session)} km/h max`,
+    swingCount > 0 && `${pronationPercent}% pronation`,
+    hasRecord && 'record',
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      style={styles.row}
+      {...touchableProps}
+    >
+      <ProgressRing percent={pronationPercent} size={54} strokeWidth={5}>
+        <AppText variant="numeralTiny" allowFontScaling={false}>
+          {formatPercent(pronationPercent)}
+        </AppText>
+      </ProgressRing>
+      <View style={styles.details}>
+        <View style={styles.header}>
+          <View style={styles.date}>
+            <AppText variant="heading">{dayText}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {timeText}
+            </AppText>
+          </View>
+          {hasRecord && <Chip icon="trophy" label="Record" />}
+        </View>
+        <View style={styles.quantities}>
+          <Quantity
+            {...QUANTITY_VARIANTS}
+            value={formatInteger(swingCount)}
+            unit={pluralizeNoun(swingCount, 'swing')}
+          />
+          <Quantity {...QUANTITY_VARIANTS} {...getDurationQuantity(activeSeconds)} />
+          {swingCount > 0 && (
+            <Quantity {...QUANTITY_VARIANTS} value={formatMaxSpeed(session)} unit="km/h max" />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+};
+
+export default SessionRow;

@@ -1,0 +1,11 @@
+export const ROUTES = {
+  FIRST_RUN: 'FirstRun',
+  TABS: 'Tabs',
+  SESSIONS: 'Sessions',
+  TRENDS: 'Trends',
+  CALENDAR: 'Calendar',
+  RECORDS: 'Records',
+  SETTINGS: 'Settings',
+  REPORT: 'Report',
+  SHARE_CARD: 'ShareCard',
+};

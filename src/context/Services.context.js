@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const ServicesContext = createContext(null);
+
+export default ServicesContext;

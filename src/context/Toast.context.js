@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const ToastContext = createContext(null);
+
+export default ToastContext;

@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { ROUTES } from '../constants/navigation.constants';
+import useProfile from '../hooks/useProfile';
+import useTheme from '../hooks/useTheme';
+import FirstRunScreen from '../screens/FirstRunScreen';
+import ReportScreen from '../screens/ReportScreen';
+import ShareCardScreen from '../screens/ShareCardScreen';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const RootNavigator = () => {
+  const { colors, isDark } = useTheme();
+  const { status, profile } = useProfile();
+
+  // The splash screen covers the first read of the profile.
+  if (status === 'loading') return null;
+
+  const isFirstRun = status === 'ready' && !profile.hasCompletedFirstRun;
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isFirstRun ? (
+          <Stack.Screen name={ROUTES.FIRST_RUN} component={FirstRunScreen} />
+        ) : (
+          <>
+            <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
+            <Stack.Screen name={ROUTES.REPORT} component={ReportScreen} />
+            <Stack.Screen name={ROUTES.SHARE_CARD} component={ShareCardScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

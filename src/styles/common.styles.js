@@ -1,0 +1,42 @@
+export const createCommonStyles = ({ tw }) => ({
+  fill: tw`flex-1`,
+  shrinking: tw`shrink`,
+  centeredText: tw`text-center`,
+  pressed: tw`opacity-60`,
+  disabled: tw`opacity-40`,
+
+  button: tw`min-h-13 flex-row items-center justify-center gap-2 rounded-full px-6 py-2`,
+  iconButton: tw`min-h-touch min-w-touch items-center justify-center rounded-full`,
+
+  card: tw`gap-3 rounded-card bg-surface p-4`,
+  cardHeader: tw`flex-row flex-wrap items-center justify-between gap-x-3`,
+  hero: tw`gap-3 overflow-hidden rounded-hero p-4`,
+  backdrop: tw`absolute inset-0`,
+
+  chip: tw`flex-row items-center gap-1 rounded-full bg-warningSurface px-2.5 py-1`,
+  quantity: tw`flex-row flex-wrap items-baseline gap-x-1`,
+  ringCenter: tw`absolute inset-0 items-center justify-center`,
+
+  banner: tw`min-h-16 flex-row items-center gap-3 rounded-card py-3 pl-4 pr-2`,
+  bannerAction: tw`min-h-touch min-w-touch items-center justify-center px-2`,
+
+  dialog: tw`mx-6 max-h-[90%] rounded-hero`,
+  dialogScroll: tw`mt-0 grow-0`,
+  dialogContent: tw`gap-3 p-6`,
+  dialogActions: tw`mt-2 flex-row flex-wrap gap-2`,
+  dialogAction: tw`grow basis-24 px-3`,
+  toast: tw`mx-4 rounded-2xl`,
+
+  state: tw`grow items-center justify-center gap-3 px-4 py-6`,
+  stateText: tw`max-w-72 text-center`,
+  stateAction: tw`mt-3`,
+  illustration: tw`mb-3 h-48 w-48 items-center justify-center rounded-full bg-surface`,
+
+  screen: tw`flex-1 bg-background`,
+  screenContent: tw`grow gap-3 px-4`,
+  titleBar: tw`flex-row flex-wrap items-center justify-between gap-x-3 px-4 pb-2 pt-3`,
+  navigationBar: tw`min-h-14 flex-row items-center px-2`,
+  navigationBarSide: tw`min-w-22 flex-row`,
+  navigationBarActions: tw`min-w-22 flex-row justify-end`,
+  navigationBarTitle: tw`flex-1 text-center`,
+});
