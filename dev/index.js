@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import DevPage from './DevPage';
+
+registerRootComponent(DevPage);
