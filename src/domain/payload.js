@@ -1,21 +1,39 @@
 import { z } from 'zod';
+import { assertPayloadConsistency } from './payloadConsistency';
+import { createValidationError, parseJson, parseValue, ValidationError } from './validation';
 
 export const PAYLOAD_VERSION = 1;
 export const MAX_PAYLOAD_BYTES = 16 * 1024 * 1024;
 export const MAX_NOTE_LENGTH = 200;
 
-const count = z.int().nonnegative();
-const seconds = z.number().nonnegative();
-const speedKmh = z.number().min(0).max(420);
-const bpm = z.int().min(1).max(300);
+// These limits admit every session that the watch can record and keep each stored value under 1 MB.
+export const MAX_SESSION_SECONDS = 24 * 60 * 60;
+export const MAX_SWING_COUNT = 20000;
+export const MAX_HR_SAMPLE_COUNT = 50000;
+export const MAX_SPEED_KMH = 420;
+export const MAX_ROTATION_RAD_S = 1000;
+export const MAX_BPM = 300;
+const MAX_PAUSE_COUNT = 10000;
+const MAX_CALORIES = 50000;
 
-const sessionSchema = z.object({
+const count = z.int().min(0).max(MAX_SWING_COUNT);
+const seconds = z.number().min(0).max(MAX_SESSION_SECONDS);
+const wholeSeconds = z.int().min(0).max(MAX_SESSION_SECONDS);
+const speedKmh = z.number().min(0).max(MAX_SPEED_KMH);
+const bpm = z.int().min(1).max(MAX_BPM);
+
+export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
+
+export const sessionSchema = z.object({
   id: z.guid(),
   startedAt: z.iso.datetime({ offset: true }),
   endedAt: z.iso.datetime({ offset: true }),
   utcOffsetMinutes: z.int().min(-720).max(840).optional(),
-  activeSeconds: count,
-  pauses: z.array(z.object({ startT: seconds, endT: seconds })).optional(),
+  activeSeconds: wholeSeconds,
+  pauses: z
+    .array(z.object({ startT: seconds, endT: seconds }))
+    .max(MAX_PAUSE_COUNT)
+    .optional(),
   swingCount: count,
   forehandCount: count,
   backhandCount: count,
@@ -24,10 +42,10 @@ const sessionSchema = z.object({
   maxSpeedKmh: speedKmh.nullable(),
   avgHr: bpm.nullable(),
   maxHr: bpm.nullable(),
-  calories: z.number().nonnegative(),
-  zoneSeconds: z.array(count).length(5),
+  calories: z.number().min(0).max(MAX_CALORIES),
+  zoneSeconds: z.array(wholeSeconds).length(5),
   healthSynced: z.boolean(),
-  note: z.string().max(MAX_NOTE_LENGTH),
+  note: noteSchema,
   source: z.literal('watch'),
 });
 
@@ -38,15 +56,45 @@ const swingSchema = z.object({
   side: z.enum(['forehand', 'backhand']),
   speedKmh,
   pronationOk: z.boolean(),
-  pronationRadS: z.number().optional(),
-  peakGyroRadS: z.number().nonnegative(),
+  pronationRadS: z.number().min(-MAX_ROTATION_RAD_S).max(MAX_ROTATION_RAD_S).optional(),
+  peakGyroRadS: z.number().min(0).max(MAX_ROTATION_RAD_S),
 });
 
-const hrSampleSchema = z.object({ sessionId: z.string(), t: count, bpm });
+const hrSampleSchema = z.object({ sessionId: z.string(), t: wholeSeconds, bpm });
 
-export const payloadSchema = z.object({
+// Checked first, so that an unknown version or an oversized list is refused before its items.
+const envelopeSchema = z.object({
   version: z.literal(PAYLOAD_VERSION),
-  session: sessionSchema,
-  swings: z.array(swingSchema),
-  hr: z.array(hrSampleSchema),
+  swings: z.array(z.unknown()).max(MAX_SWING_COUNT),
+  hr: z.array(z.unknown()).max(MAX_HR_SAMPLE_COUNT),
 });
+
+export const payloadSchema = z.compile(
+  z.object({
+    version: z.literal(PAYLOAD_VERSION),
+    session: sessionSchema,
+    swings: z.array(swingSchema),
+    hr: z.array(hrSampleSchema),
+  }),
+);
+
+/**
+ * Returns the payload in `json` without its unknown fields, or throws a `ValidationError`.
+ * `json` is null if the link refused the file. `sessionId` is the name of the transfer.
+ */
+export const parsePayload = (json, sessionId) => {
+  if (json === null) {
+    throw new ValidationError(`payload must be UTF-8 text of at most ${MAX_PAYLOAD_BYTES} bytes`);
+  }
+  if (json.length > MAX_PAYLOAD_BYTES) {
+    throw createValidationError('payload', `at most ${MAX_PAYLOAD_BYTES} in length`, json);
+  }
+  const value = parseJson(json, 'payload');
+  parseValue(envelopeSchema, value, 'payload');
+  const payload = parseValue(payloadSchema, value, 'payload');
+  if (payload.session.id !== sessionId) {
+    throw createValidationError('payload.session.id', `"${sessionId}"`, payload.session.id);
+  }
+  assertPayloadConsistency(payload);
+  return payload;
+};

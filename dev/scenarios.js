@@ -1,0 +1,92 @@
+import { Platform } from 'react-native';
+import { DEFAULT_PROFILE } from '../src/domain/profile';
+import { getDetailKey, PROFILE_KEY, SUMMARY_KEY_PREFIX } from '../src/storage/storageKeys';
+import { createFakeHealthStore } from '../test/fakes/fakeHealthStore';
+import { createFakeKeyValueStore } from '../test/fakes/fakeKeyValueStore';
+import { createFakeNotifications } from '../test/fakes/fakeNotifications';
+import { createFakeServices } from '../test/fakes/fakeServices';
+import { createFakeCardExporter } from '../test/fakes/fakeCardExporter';
+import { createEdgeCases } from './sampleData/edgeCases';
+import { createSampleHistory } from './sampleData/sampleHistory';
+import { createSamplePayload } from './sampleData/samplePayload';
+import { createStoredEntries, createStoredHistory } from './sampleData/storedEntries';
+import { createBrowserBackupFiles } from './standIns/browserBackupFiles';
+import { createBrowserCardExporter } from './standIns/browserCardExporter';
+import { createFakeWatchLink } from './standIns/fakeWatchLink';
+
+const SAMPLE_PROFILE = {
+  ...DEFAULT_PROFILE,
+  birthYear: 1994,
+  healthSyncEnabled: true,
+  hasCompletedFirstRun: true,
+};
+
+const createHistoryPayloads = (nowMs) => createSampleHistory({ nowMs }).reverse();
+
+const configureImportFailure = (nowMs) => {
+  const payloads = createHistoryPayloads(nowMs);
+  const unknownVersionPayload = { ...createSamplePayload({ swingCount: 10 }), version: 7 };
+  return { payloads: [unknownVersionPayload, ...payloads, payloads.at(-1)] };
+};
+
+const configureEdgeCases = (nowMs) => {
+  const edgeCases = createEdgeCases({ nowMs });
+  const entries = createStoredEntries(edgeCases.map(({ payload }) => payload));
+  for (const { payload, isDetailUnreadable } of edgeCases) {
+    if (isDetailUnreadable) entries[getDetailKey(payload.session.id)] = '{"swings":';
+  }
+  return { entries };
+};
+
+/** `entries` are already stored at launch; `payloads` wait in the link's inbox. */
+const SCENARIOS = {
+  history: (nowMs) => ({ payloads: createHistoryPayloads(nowMs) }),
+  firstRun: () => ({ profile: null }),
+  empty: () => ({}),
+  notPaired: () => ({ pairingStatus: 'notPaired' }),
+  denied: (nowMs) => ({ payloads: createHistoryPayloads(nowMs), permission: 'denied' }),
+  storageFailure: (nowMs) => ({
+    entries: createStoredHistory({ nowMs, sessionCount: 3 }),
+    areSummariesUnreadable: true,
+  }),
+  importFailure: configureImportFailure,
+  longHistory: (nowMs) => ({
+    entries: createStoredHistory({ nowMs, sessionCount: 1000, healthSynced: true }),
+  }),
+  edgeCases: configureEdgeCases,
+};
+
+export const SCENARIO_NAMES = Object.keys(SCENARIOS);
+
+const createStore = ({ profile = SAMPLE_PROFILE, entries, areSummariesUnreadable }) => {
+  const keyValueStore = createFakeKeyValueStore(entries);
+  if (profile) keyValueStore.entries.set(PROFILE_KEY, JSON.stringify(profile));
+  if (areSummariesUnreadable) {
+    keyValueStore.failWhen(({ keys }) => keys.some((key) => key.startsWith(SUMMARY_KEY_PREFIX)));
+  }
+  return keyValueStore;
+};
+
+const createFileServices = (permission) =>
+  Platform.OS === 'web'
+    ? {
+        cardExporter: createBrowserCardExporter({ permission }),
+        backupFiles: createBrowserBackupFiles(),
+      }
+    : { cardExporter: createFakeCardExporter({ permission }) };
+
+/** Resolves to the `services` of the app for `?scenario=name`. */
+export const createScenarioServices = async (name = 'history') => {
+  if (!SCENARIO_NAMES.includes(name)) {
+    throw new RangeError(`name must be one of ${SCENARIO_NAMES.join(', ')}, got ${name}`);
+  }
+  const scenario = SCENARIOS[name](Date.now());
+  const { payloads, pairingStatus, permission } = scenario;
+  return createFakeServices({
+    keyValueStore: createStore(scenario),
+    watchLink: createFakeWatchLink({ payloads, pairingStatus }),
+    healthStore: createFakeHealthStore({ permission }),
+    notifications: createFakeNotifications({ permission }),
+    ...createFileServices(permission),
+  });
+};

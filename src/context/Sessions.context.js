@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const SessionsContext = createContext(null);
+
+export default SessionsContext;

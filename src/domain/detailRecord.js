@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import {
+  MAX_BPM,
+  MAX_HR_SAMPLE_COUNT,
+  MAX_ROTATION_RAD_S,
+  MAX_SESSION_SECONDS,
+  MAX_SPEED_KMH,
+  MAX_SWING_COUNT,
+} from './payload';
+import { createValidationError, parseJson, parseValue } from './validation';
+
+// A detail record holds one integer column per field, about a seventh of the payload's size.
+const MS_PER_S = 1000;
+const SPEED_SCALE = 10;
+const ROTATION_SCALE = 100;
+const FOREHAND_FLAG = 1;
+const PRONATION_OK_FLAG = 2;
+const MAX_SCALED_ROTATION = MAX_ROTATION_RAD_S * ROTATION_SCALE;
+
+const defineSwingColumn = (valueSchema) => z.array(valueSchema).max(MAX_SWING_COUNT);
+const defineHrColumn = (valueSchema) => z.array(valueSchema).max(MAX_HR_SAMPLE_COUNT);
+const defineRange = (min, max) => z.number().min(min).max(max);
+
+const recordSchema = z.compile(
+  z.object({
+    swings: z.object({
+      intervalMs: defineSwingColumn(defineRange(0, MAX_SESSION_SECONDS * MS_PER_S)),
+      flags: defineSwingColumn(defineRange(0, FOREHAND_FLAG + PRONATION_OK_FLAG)),
+      speed: defineSwingColumn(defineRange(0, MAX_SPEED_KMH * SPEED_SCALE)),
+      peakGyro: defineSwingColumn(defineRange(0, MAX_SCALED_ROTATION)),
+      pronation: defineSwingColumn(
+        defineRange(-MAX_SCALED_ROTATION, MAX_SCALED_ROTATION).nullable(),
+      ),
+    }),
+    hr: z.object({
+      intervalS: defineHrColumn(defineRange(0, MAX_SESSION_SECONDS)),
+      bpm: defineHrColumn(defineRange(1, MAX_BPM)),
+    }),
+  }),
+);
+
+const sortByTime = (items) => [...items].sort((first, second) => first.t - second.t);
+
+const calculateIntervals = (times) => times.map((time, index) => time - (times[index - 1] ?? 0));
+
+const encodeFlags = (swing) =>
+  (swing.side === 'forehand' ? FOREHAND_FLAG : 0) + (swing.pronationOk ? PRONATION_OK_FLAG : 0);
+
+const encodeRotation = (radS) => (radS === undefined ? null : Math.round(radS * ROTATION_SCALE));
+
+const encodeSwings = (swings) => ({
+  intervalMs: calculateIntervals(swings.map((swing) => Math.round(swing.t * MS_PER_S))),
+  flags: swings.map(encodeFlags),
+  speed: swings.map((swing) => Math.round(swing.speedKmh * SPEED_SCALE)),
+  peakGyro: swings.map((swing) => encodeRotation(swing.peakGyroRadS)),
+  pronation: swings.map((swing) => encodeRotation(swing.pronationRadS)),
+});
+
+const encodeHrSamples = (samples) => ({
+  intervalS: calculateIntervals(samples.map((sample) => sample.t)),
+  bpm: samples.map((sample) => sample.bpm),
+});
+
+/** Returns the text of the detail record, at the watch's precision: 1 ms, 0.1 km/h, 0.01 rad/s. */
+export const encodeDetail = ({ swings, hr }) =>
+  JSON.stringify({ swings: encodeSwings(sortByTime(swings)), hr: encodeHrSamples(sortByTime(hr)) });
+
+const assertEqualLengths = (columns, name) => {
+  const rowCount = Object.values(columns)[0].length;
+  for (const [columnName, column] of Object.entries(columns)) {
+    if (column.length !== rowCount) {
+      throw createValidationError(`${name}.${columnName}`, `${rowCount} in length`, column);
+    }
+  }
+};
+
+/** Returns the columns in `text`, or throws a `ValidationError`. */
+export const parseDetailRecord = (text, name = 'detail') => {
+  const record = parseValue(recordSchema, parseJson(text, name), name);
+  assertEqualLengths(record.swings, `${name}.swings`);
+  assertEqualLengths(record.hr, `${name}.hr`);
+  return record;
+};
+
+const decodeSwings = ({ intervalMs, flags, speed, peakGyro, pronation }) => {
+  let elapsedMs = 0;
+  return intervalMs.map((interval, index) => {
+    elapsedMs += interval;
+    const swing = {
+      t: elapsedMs / MS_PER_S,
+      side: flags[index] & FOREHAND_FLAG ? 'forehand' : 'backhand',
+      speedKmh: speed[index] / SPEED_SCALE,
+      pronationOk: (flags[index] & PRONATION_OK_FLAG) !== 0,
+      peakGyroRadS: peakGyro[index] / ROTATION_SCALE,
+    };
+    if (pronation[index] !== null) swing.pronationRadS = pronation[index] / ROTATION_SCALE;
+    return swing;
+  });
+};
+
+const decodeHrSamples = ({ intervalS, bpm }) => {
+  let t = 0;
+  return intervalS.map((interval, index) => {
+    t += interval;
+    return { t, bpm: bpm[index] };
+  });
+};
+
+/** Returns `{ swings, hr }` in time order, or throws a `ValidationError`. */
+export const decodeDetail = (text) => {
+  const record = parseDetailRecord(text);
+  return { swings: decodeSwings(record.swings), hr: decodeHrSamples(record.hr) };
+};

@@ -1,0 +1,69 @@
+import { useRef, useState } from 'react';
+import {
+  describeImportFailure,
+  describeImportResult,
+  describeIncompleteExport,
+  EXPORT_FAILURE_MESSAGE,
+} from '../helpers/backupMessages.helper';
+import { exportBackup, importBackup } from '../workflows/backup';
+import useProfile from './useProfile';
+import useReminders from './useReminders';
+import useServices from './useServices';
+import useSessions from './useSessions';
+import useToast from './useToast';
+
+// A toast with an action stays longer, which these messages need.
+const ACKNOWLEDGE_ACTION = { label: 'OK' };
+
+/** Returns `{ isBusy, exportBackup, importBackup }`. Both functions report to the user themselves. */
+const useBackup = () => {
+  const { backupFiles, logger } = useServices();
+  const { readAllSessions, restoreSessions } = useSessions();
+  const { profile, updateProfile } = useProfile();
+  const { reminders, replaceReminders } = useReminders();
+  const { showToast } = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+  // A second press can arrive before `isBusy` has disabled the control.
+  const isRunningRef = useRef(false);
+
+  const runExclusively = async (task) => {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsBusy(true);
+    await task();
+    isRunningRef.current = false;
+    setIsBusy(false);
+  };
+
+  const runExport = async () => {
+    try {
+      const options = { backupFiles, readAllSessions, profile, reminders, nowMs: Date.now() };
+      const incompleteCount = await exportBackup(options);
+      if (incompleteCount > 0) {
+        showToast(describeIncompleteExport(incompleteCount), ACKNOWLEDGE_ACTION);
+      }
+    } catch (error) {
+      logger.logError('Exporting the backup failed', error);
+      showToast(EXPORT_FAILURE_MESSAGE, ACKNOWLEDGE_ACTION);
+    }
+  };
+
+  const runImport = async () => {
+    try {
+      const options = { backupFiles, restoreSessions, updateProfile, replaceReminders };
+      const result = await importBackup(options);
+      if (result) showToast(describeImportResult(result));
+    } catch (error) {
+      logger.logError('Importing the backup failed', error);
+      showToast(describeImportFailure(error), ACKNOWLEDGE_ACTION);
+    }
+  };
+
+  return {
+    isBusy,
+    exportBackup: () => runExclusively(runExport),
+    importBackup: () => runExclusively(runImport),
+  };
+};
+
+export default useBackup;
