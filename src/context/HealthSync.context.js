@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const HealthSyncContext = createContext(null);
+
+export default HealthSyncContext;

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const ProfileContext = createContext(null);
+
+export default ProfileContext;

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const RemindersContext = createContext(null);
+
+export default RemindersContext;
