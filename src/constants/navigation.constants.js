@@ -7,5 +7,6 @@ export const ROUTES = {
   RECORDS: 'Records',
   SETTINGS: 'Settings',
   REPORT: 'Report',
+  NOTE: 'Note',
   SHARE_CARD: 'ShareCard',
 };

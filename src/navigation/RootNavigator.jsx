@@ -5,6 +5,7 @@ import { ROUTES } from '../constants/navigation.constants';
 import useProfile from '../hooks/useProfile';
 import useTheme from '../hooks/useTheme';
 import FirstRunScreen from '../screens/FirstRunScreen';
+import NoteScreen from '../screens/NoteScreen';
 import ReportScreen from '../screens/ReportScreen';
 import ShareCardScreen from '../screens/ShareCardScreen';
 import TabNavigator from './TabNavigator';
@@ -34,6 +35,7 @@ const RootNavigator = () => {
           <>
             <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
             <Stack.Screen name={ROUTES.REPORT} component={ReportScreen} />
+            <Stack.Screen name={ROUTES.NOTE} component={NoteScreen} />
             <Stack.Screen name={ROUTES.SHARE_CARD} component={ShareCardScreen} />
           </>
         )}
