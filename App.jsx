@@ -1,5 +1,4 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppErrorBoundary from './src/components/AppErrorBoundary';
 import ServicesContext from './src/context/Services.context';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -13,23 +12,21 @@ import ToastProvider from './src/providers/ToastProvider';
 const App = ({ services }) => (
   <ServicesContext value={services}>
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <ThemeProvider>
-          <AppErrorBoundary>
-            <ToastProvider>
-              <ProfileProvider>
-                <SessionsProvider>
-                  <HealthSyncProvider>
-                    <RemindersProvider>
-                      <RootNavigator />
-                    </RemindersProvider>
-                  </HealthSyncProvider>
-                </SessionsProvider>
-              </ProfileProvider>
-            </ToastProvider>
-          </AppErrorBoundary>
-        </ThemeProvider>
-      </SafeAreaProvider>
+      <ThemeProvider>
+        <AppErrorBoundary>
+          <ToastProvider>
+            <ProfileProvider>
+              <SessionsProvider>
+                <HealthSyncProvider>
+                  <RemindersProvider>
+                    <RootNavigator />
+                  </RemindersProvider>
+                </HealthSyncProvider>
+              </SessionsProvider>
+            </ProfileProvider>
+          </ToastProvider>
+        </AppErrorBoundary>
+      </ThemeProvider>
     </GestureHandlerRootView>
   </ServicesContext>
 );

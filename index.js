@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import App from './App';
 import { createDeviceServices } from './src/services/deviceServices';
 
@@ -7,4 +8,8 @@ preventAutoHideAsync();
 
 const services = createDeviceServices();
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <App services={services} />
+  </SafeAreaProvider>
+));

@@ -12,6 +12,9 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// The full-width back swipe of iOS would compete with a screen's own horizontal gestures.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 const RootNavigator = () => {
   const { colors, isDark } = useTheme();
   const { status, profile } = useProfile();
@@ -34,9 +37,13 @@ const RootNavigator = () => {
         ) : (
           <>
             <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
-            <Stack.Screen name={ROUTES.REPORT} component={ReportScreen} />
+            <Stack.Screen name={ROUTES.REPORT} component={ReportScreen} options={EDGE_SWIPE_ONLY} />
             <Stack.Screen name={ROUTES.NOTE} component={NoteScreen} />
-            <Stack.Screen name={ROUTES.SHARE_CARD} component={ShareCardScreen} />
+            <Stack.Screen
+              name={ROUTES.SHARE_CARD}
+              component={ShareCardScreen}
+              options={EDGE_SWIPE_ONLY}
+            />
           </>
         )}
       </Stack.Navigator>

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
 import { DEFAULT_PROFILE } from '../../src/domain/profile';
 import { PROFILE_KEY } from '../../src/storage/storageKeys';
@@ -27,7 +28,7 @@ export const sendPayloads = async ({ watchLink }, payloads) => {
 /** Mounts the app on `services` as they are, for example to relaunch it after `screen.unmount()`. */
 export const launchApp = async (services) => {
   AppState.addEventListener.mockClear();
-  render(<App services={services} />);
+  render(<App services={services} />, { wrapper: SafeAreaProvider });
   await advanceTime();
 };
 
