@@ -1,0 +1,15 @@
+import EmptyState from '../common/EmptyState';
+import StackScreen from '../common/StackScreen';
+
+const MissingSession = ({ onBack }) => (
+  <StackScreen title="Session" onBack={onBack}>
+    <EmptyState
+      icon="file-hidden"
+      title="This session is no longer here"
+      message="It was deleted from this phone."
+      action={{ label: 'Go back', onPress: onBack }}
+    />
+  </StackScreen>
+);
+
+export default MissingSession;
