@@ -1,0 +1,37 @@
+import { max } from 'd3-array';
+import { pointRadial } from 'd3-shape';
+
+export const DIAL_TICK_COUNT = 60;
+export const SPEED_BAR_COUNT = 36;
+
+/** Returns one path for the first `fraction` of a dial's ticks, clockwise from the top, and one for the rest. */
+export const buildDialGeometry = ({ fraction, innerRadius, outerRadius }) => {
+  const ticks = Array.from({ length: DIAL_TICK_COUNT }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / DIAL_TICK_COUNT;
+    return `M${pointRadial(angleRad, innerRadius)}L${pointRadial(angleRad, outerRadius)}`;
+  });
+  const filledCount = Math.ceil(fraction * DIAL_TICK_COUNT);
+  return {
+    filledPath: ticks.slice(0, filledCount).join(''),
+    trackPath: ticks.slice(filledCount).join(''),
+  };
+};
+
+/**
+ * Divides the time up to the last swing into SPEED_BAR_COUNT intervals and returns a bar
+ * `{ x, y }` for the fastest swing of each. An interval without swings has no bar.
+ */
+export const buildSpeedBars = ({ swings, width, height }) => {
+  const lastT = swings.at(-1).t || 1;
+  const peaksKmh = new Array(SPEED_BAR_COUNT).fill(null);
+  for (const { t, speedKmh } of swings) {
+    const index = Math.min(SPEED_BAR_COUNT - 1, Math.floor((t / lastT) * SPEED_BAR_COUNT));
+    peaksKmh[index] = Math.max(peaksKmh[index] ?? 0, speedKmh);
+  }
+  const maxKmh = max(peaksKmh) || 1;
+  return peaksKmh.flatMap((peakKmh, index) =>
+    peakKmh === null
+      ? []
+      : { x: ((index + 0.5) * width) / SPEED_BAR_COUNT, y: height * (1 - peakKmh / maxKmh) },
+  );
+};

@@ -1,0 +1,49 @@
+import AppText from '../components/common/AppText';
+import SessionsLoadState from '../components/common/SessionsLoadState';
+import TabScreen from '../components/common/TabScreen';
+import RecordCard from '../components/records/RecordCard';
+import { ROUTES } from '../constants/navigation.constants';
+import useRecords from '../hooks/useRecords';
+import useSessions from '../hooks/useSessions';
+import useStyles from '../hooks/useStyles';
+import useToday from '../hooks/useToday';
+import { createRecordsStyles } from '../styles/records.styles';
+
+const RecordsScreen = ({ navigation }) => {
+  const styles = useStyles(createRecordsStyles);
+  const { status, sessions, reload } = useSessions();
+  const { records } = useRecords();
+  const today = useToday();
+
+  const handleOpenSession = (sessionId) => navigation.navigate(ROUTES.REPORT, { sessionId });
+
+  if (status !== 'ready') {
+    return (
+      <TabScreen title="Records">
+        <SessionsLoadState status={status} onRetry={reload} />
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen title="Records">
+      {Object.entries(records).map(([kind, record]) => (
+        <RecordCard
+          key={kind}
+          kind={kind}
+          record={record}
+          today={today}
+          isFeatured={kind === 'fastestSwing'}
+          onOpenSession={handleOpenSession}
+        />
+      ))}
+      <AppText variant="caption" color="textMuted" style={styles.footnote}>
+        {sessions.length === 0
+          ? 'Finish a session on your watch to set your first records.'
+          : 'Speed is an estimate of your racket’s speed, not the shuttle’s.'}
+      </AppText>
+    </TabScreen>
+  );
+};
+
+export default RecordsScreen;

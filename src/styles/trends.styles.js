@@ -1,0 +1,15 @@
+export const PLOT_HEIGHT = 96;
+
+export const createTrendsStyles = ({ tw }) => ({
+  card: tw`gap-2 pb-3`,
+  header: tw`flex-row flex-wrap items-start justify-between gap-x-2`,
+  titles: tw`shrink grow basis-36 gap-0.5`,
+  headline: tw`items-end`,
+
+  chart: tw`-mx-2`,
+  plot: { height: PLOT_HEIGHT },
+  selectedColumn: tw`absolute inset-y-0 rounded-xl bg-surfaceRaised opacity-60`,
+  valueLabel: tw`absolute w-12 text-center`,
+  axis: tw`flex-row border-t border-border py-1`,
+  axisColumn: tw`flex-1 items-center`,
+});
