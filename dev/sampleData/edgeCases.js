@@ -4,7 +4,7 @@ import { calculateDurationS, createSamplePayload, omitOptionalFields } from './s
 const LONG_NOTE =
   '🏸 County tournament, all day: three singles, four doubles and a mixed final that went to ' +
   '29–27 in the third 🔥 Forearm was cooked by the end, but the late turn held up under ' +
-  'pressure. Ice tonight! 🧊💪';
+  'pressure. Ice tonight!! 🧊💪😅';
 
 const EDGE_CASES = [
   { activeSeconds: 6 * 3600 - 1, swingCount: 12345, skill: 1, note: LONG_NOTE },

@@ -9,7 +9,7 @@ export const isWithinRanges = (ranges, t) =>
 
 /** Heart rate follows the recent swing rate with a lag, so it rises in games and falls in rests. */
 export const generateHeartRate = (random, { swings, durationS, hrIntervalS, hrGaps }) => {
-  const averageWindowCount = Math.max((swings.length * EFFORT_WINDOW_S) / durationS, 1);
+  const averageWindowCount = Math.max((swings.length * EFFORT_WINDOW_S) / (durationS + 1), 1);
   const intensity = random.drawUniform(0.88, 1.04);
   const responseRate = 1 - Math.exp(-hrIntervalS / RESPONSE_TIME_S);
   const samples = [];

@@ -9,7 +9,7 @@ import {
 } from './payload';
 import { createValidationError, parseJson, parseValue } from './validation';
 
-// A detail record holds one integer column per field, about a seventh of the payload's size.
+// A detail record holds one column of scaled integers per field, to keep it small.
 const MS_PER_S = 1000;
 const SPEED_SCALE = 10;
 const ROTATION_SCALE = 100;
@@ -34,6 +34,7 @@ const recordSchema = z.compile(
     }),
     hr: z.object({
       intervalS: defineHrColumn(defineRange(0, MAX_SESSION_SECONDS)),
+      runLength: defineHrColumn(z.int().min(1)),
       bpm: defineHrColumn(defineRange(1, MAX_BPM)),
     }),
   }),
@@ -56,10 +57,23 @@ const encodeSwings = (swings) => ({
   pronation: swings.map((swing) => encodeRotation(swing.pronationRadS)),
 });
 
-const encodeHrSamples = (samples) => ({
-  intervalS: calculateIntervals(samples.map((sample) => sample.t)),
-  bpm: samples.map((sample) => sample.bpm),
-});
+/** Samples are mostly evenly spaced, so their intervals are run-length encoded. */
+const encodeHrSamples = (samples) => {
+  const intervalS = [];
+  const runLength = [];
+  let previousT = 0;
+  for (const { t } of samples) {
+    const lastIndex = intervalS.length - 1;
+    if (intervalS[lastIndex] === t - previousT) {
+      runLength[lastIndex] += 1;
+    } else {
+      intervalS.push(t - previousT);
+      runLength.push(1);
+    }
+    previousT = t;
+  }
+  return { intervalS, runLength, bpm: samples.map((sample) => sample.bpm) };
+};
 
 /** Returns the text of the detail record, at the watch's precision: 1 ms, 0.1 km/h, 0.01 rad/s. */
 export const encodeDetail = ({ swings, hr }) =>
@@ -78,7 +92,12 @@ const assertEqualLengths = (columns, name) => {
 export const parseDetailRecord = (text, name = 'detail') => {
   const record = parseValue(recordSchema, parseJson(text, name), name);
   assertEqualLengths(record.swings, `${name}.swings`);
-  assertEqualLengths(record.hr, `${name}.hr`);
+  const { bpm, ...runs } = record.hr;
+  assertEqualLengths(runs, `${name}.hr`);
+  const sampleCount = runs.runLength.reduce((sum, length) => sum + length, 0);
+  if (bpm.length !== sampleCount) {
+    throw createValidationError(`${name}.hr.bpm`, `${sampleCount} in length`, bpm);
+  }
   return record;
 };
 
@@ -98,12 +117,16 @@ const decodeSwings = ({ intervalMs, flags, speed, peakGyro, pronation }) => {
   });
 };
 
-const decodeHrSamples = ({ intervalS, bpm }) => {
+const decodeHrSamples = ({ intervalS, runLength, bpm }) => {
+  const samples = [];
   let t = 0;
-  return intervalS.map((interval, index) => {
-    t += interval;
-    return { t, bpm: bpm[index] };
+  runLength.forEach((length, runIndex) => {
+    for (let count = 0; count < length; count += 1) {
+      t += intervalS[runIndex];
+      samples.push({ t, bpm: bpm[samples.length] });
+    }
   });
+  return samples;
 };
 
 /** Returns `{ swings, hr }` in time order, or throws a `ValidationError`. */
