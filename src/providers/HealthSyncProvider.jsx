@@ -48,6 +48,7 @@ const HealthSyncProvider = ({ children }) => {
     return () => controller.abort();
   }, [isEnabled, sessions, attemptedIds, healthStore, logger, loadDetail, markHealthSynced, limit]);
 
+  /** When enabling, resolves to the store's answer: 'granted', 'denied' or 'unavailable'. */
   const setEnabled = useCallback(
     async (shouldEnable) => {
       const writeStatus = shouldEnable ? await healthStore.requestWrite() : null;
@@ -55,6 +56,7 @@ const HealthSyncProvider = ({ children }) => {
       setDisabledReason(isGranted ? null : writeStatus);
       retryWrites();
       await updateProfile({ healthSyncEnabled: isGranted });
+      return writeStatus;
     },
     [healthStore, retryWrites, updateProfile],
   );

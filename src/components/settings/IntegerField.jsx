@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { parseOptionalInteger } from '../../domain/profile';
+import useStyles from '../../hooks/useStyles';
+import useTheme from '../../hooks/useTheme';
+import { createSettingsStyles } from '../../styles/settings.styles';
+import AppText from '../common/AppText';
+
+/**
+ * An optional whole number within `range`, saved as soon as it is valid. `onChange` resolves to
+ * whether it was saved. Text that is invalid or unsaved stays in the field.
+ */
+const IntegerField = ({ label, placeholder, value, range, onChange }) => {
+  const styles = useStyles(createSettingsStyles);
+  const { colors } = useTheme();
+  const [draftText, setDraftText] = useState(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  const text = draftText ?? String(value ?? '');
+  const maxLength = String(range.max).length;
+  const parsed = parseOptionalInteger(text, range);
+  const hasError =
+    draftText !== null && !parsed.isValid && (!isFocused || text.length >= maxLength);
+
+  const handleChangeText = (nextText) => {
+    setDraftText(nextText);
+    const next = parseOptionalInteger(nextText, range);
+    if (next.isValid) onChange(next.value);
+  };
+
+  const handleBlur = async () => {
+    setIsFocused(false);
+    if (!parsed.isValid) return;
+    if (parsed.value === value || (await onChange(parsed.value))) setDraftText(null);
+  };
+
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="caption" color="textMuted">
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        mode="outlined"
+        inputMode="numeric"
+        returnKeyType="done"
+        maxLength={maxLength}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textMuted}
+        outlineColor={colors.border}
+        value={text}
+        error={hasError}
+        style={styles.input}
+        outlineStyle={styles.inputOutline}
+        onChangeText={handleChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+      />
+      {hasError && (
+        <AppText role="alert" aria-live="polite" variant="caption" color="destructive">
+          Enter {range.min} to {range.max}.
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+export default IntegerField;
