@@ -1,12 +1,23 @@
-import { Text } from 'react-native';
-import App from '../App';
-import useScenario from './useScenario';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ThemeProvider from '../src/providers/ThemeProvider';
+import PageLayout from './page/PageLayout';
+import ScenarioError from './page/ScenarioError';
+import useScenario from './page/useScenario';
 
 const DevPage = () => {
   const scenario = useScenario();
   if (!scenario) return null;
-  if (scenario.error) return <Text role="alert">{scenario.error.message}</Text>;
-  return <App key={scenario.name} services={scenario.services} />;
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider>
+        {scenario.error ? (
+          <ScenarioError {...scenario} />
+        ) : (
+          <PageLayout key={scenario.name} scenario={scenario} />
+        )}
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
 };
 
 export default DevPage;

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import Card from '../../../src/components/common/Card';
+import useStyles from '../../../src/hooks/useStyles';
+import { RALLY_STROKES, STROKE_LABELS } from '../engine/clips';
+import { createSimulatorStyles } from '../styles/simulator.styles';
+import ControlChip from './ControlChip';
+import SpeedControl from './SpeedControl';
+import StatusLine from './StatusLine';
+import StrokeButton from './StrokeButton';
+
+const StrokesCard = ({ simulator }) => {
+  const styles = useStyles(createSimulatorStyles);
+  return (
+    <Card title="Swing the racket" style={styles.card}>
+      <View style={styles.buttonRow}>
+        {Object.keys(STROKE_LABELS).map((stroke) => (
+          <StrokeButton
+            key={stroke}
+            stroke={stroke}
+            onPress={() => simulator.playStrokes([stroke])}
+          />
+        ))}
+      </View>
+      <View style={styles.buttonRow}>
+        <ControlChip
+          label="Rally"
+          icon="badminton"
+          style={styles.clipChip}
+          onPress={() => simulator.playStrokes(RALLY_STROKES)}
+        />
+        <ControlChip
+          label="Load CSV"
+          icon="file-upload-outline"
+          style={styles.clipChip}
+          onPress={simulator.loadRecording}
+        />
+        <SpeedControl simulator={simulator} />
+      </View>
+      <StatusLine simulator={simulator} />
+    </Card>
+  );
+};
+
+export default StrokesCard;

@@ -1,0 +1,35 @@
+export const createSimulatorStyles = ({ tw, colors }) => ({
+  fill: tw`flex-1`,
+  shrinking: tw`shrink`,
+  centeredText: tw`text-center`,
+
+  stack: tw`gap-3`,
+  columns: tw`grow flex-row gap-3`,
+  watchColumn: tw`w-82 gap-3`,
+  strokeColumn: tw`flex-1 gap-3`,
+
+  stage: tw`grow items-center justify-center gap-0 p-0`,
+  strap: { ...tw`absolute inset-y-0 w-40 self-center`, backgroundColor: `${colors.night}B3` },
+  stageContent: tw`items-center gap-2.5 pb-2.5 pt-4`,
+  tapCounter: tw`flex-row items-center gap-1.5`,
+
+  card: tw`gap-2`,
+  buttonRow: tw`flex-row flex-wrap gap-2`,
+  strokeButton: tw`min-h-18 flex-1 items-center gap-0.5 rounded-2xl bg-surfaceRaised px-1 py-2`,
+  strokeLabel: tw`grow justify-center`,
+  chip: tw`min-h-touch flex-row items-center gap-2 rounded-xl bg-surfaceRaised px-2.5`,
+  checkedChip: tw`bg-button`,
+  clipChip: tw`grow justify-center`,
+  conditionChip: tw`grow basis-2/5`,
+  conditionGrid: tw`flex-row flex-wrap gap-1.5`,
+  speedControl: tw`flex-row rounded-xl bg-background`,
+  speedOption: tw`min-h-touch min-w-touch items-center justify-center rounded-xl`,
+  selectedSpeedOption: tw`border border-accent`,
+
+  statusBar: tw`min-h-touch flex-row items-center gap-2 overflow-hidden rounded-xl bg-background pl-3`,
+  warningBar: tw`bg-warningSurface`,
+  errorBar: tw`bg-destructiveSurface`,
+  statusText: tw`flex-1 py-1 pr-2`,
+  statusAction: tw`min-h-touch min-w-touch items-center justify-center pl-1 pr-3`,
+  progress: tw`absolute bottom-0 left-0 h-0.75 bg-accent`,
+});
