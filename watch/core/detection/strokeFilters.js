@@ -11,7 +11,7 @@ import {
   selectSamples,
 } from './sampleWindow.js';
 
-/** Daily movement rarely keeps up this mean rotation, so the filters apply only below it. */
+/** Steps, jolts and backswings rarely keep up this mean rotation over the stroke window. */
 const SLOW_GYRO_RAD_S = 9;
 
 /** Before the wind-up of a stroke, and where the previous step, jump or clap falls. */
@@ -32,17 +32,27 @@ const BACKSWING_GY_RAD_S = 3;
 /** The arm returns to the ready position within this time. */
 const RECOVERY_MS = 1000;
 
-/** A recovery is slower than its stroke, and slower than a firm stroke of any kind. */
+/** A recovery is slower than its stroke; the strokes of an exchange are about as fast as it. */
 const MAX_RECOVERY_GYRO_RATIO = 0.85;
-const MAX_RECOVERY_GYRO_RAD_S = 12;
+
+/** A recovery has no impact. A backhand straight after a faster forehand has one. */
+const MAX_RECOVERY_ACCELERATION_G = 4.5;
 
 /** cos 60°: the strokes of a fast exchange rotate about closer axes than this. */
 const MAX_RECOVERY_COSINE = 0.5;
 
 /** Running, jumping, clapping: the pull toward the elbow is weaker than the preceding jolt. */
-const isRepetitiveMotion = (candidate, elbowSign) =>
-  calculatePeak(selectSamples(candidate, STROKE_WINDOW), (sample) => sample.ax * elbowSign) <
-  calculatePeak(selectSamples(candidate, PRECEDING_WINDOW), getAccelerationG);
+const isRepetitiveMotion = (candidate, previousMotion, elbowSign) => {
+  // The previous swing's own acceleration is not a step.
+  const precedingSamples = selectSamples(candidate, PRECEDING_WINDOW).filter(
+    (sample) =>
+      previousMotion === null || sample.timeMs - previousMotion.peakTimeMs > STROKE_WINDOW.endMs,
+  );
+  return (
+    calculatePeak(selectSamples(candidate, STROKE_WINDOW), (sample) => sample.ax * elbowSign) <
+    calculatePeak(precedingSamples, getAccelerationG)
+  );
+};
 
 /** A knock or a twist: the wrist is jolted, but the forearm does not travel through an arc. */
 const isJolt = (candidate, elbowSign) =>
@@ -54,11 +64,11 @@ const isJolt = (candidate, elbowSign) =>
 /** The racket is drawn back. Counting this would lock out the stroke that follows. */
 const isBackswing = (rotation, elbowSign) => rotation.gy * elbowSign > BACKSWING_GY_RAD_S;
 
-/** The arm returns after a swing: soon, slower and in another direction. */
+/** The arm returns after a swing: soon, gently and in another direction. */
 const isRecovery = (motion, previousMotion) =>
   previousMotion !== null &&
   motion.peakTimeMs - previousMotion.peakTimeMs < RECOVERY_MS &&
-  motion.meanGyroRadS < MAX_RECOVERY_GYRO_RAD_S &&
+  motion.peakAccelerationG < MAX_RECOVERY_ACCELERATION_G &&
   motion.peakGyroRadS < MAX_RECOVERY_GYRO_RATIO * previousMotion.peakGyroRadS &&
   calculateRotationDotProduct(motion.rotation, previousMotion.rotation) <
     MAX_RECOVERY_COSINE * getGyroRadS(motion.rotation) * getGyroRadS(previousMotion.rotation);
@@ -68,6 +78,7 @@ export const summarizeMotion = (candidate, peakGyroRadS) => {
   const samples = selectSamples(candidate, STROKE_WINDOW);
   return {
     peakTimeMs: candidate.peak.timeMs,
+    peakAccelerationG: getAccelerationG(candidate.peak),
     peakGyroRadS,
     meanGyroRadS: calculateMean(samples, getGyroRadS),
     rotation: calculateMeanRotation(samples),
@@ -80,7 +91,7 @@ export const isStroke = (candidate, motion, previousMotion, elbowSign) => {
   if (isRecovery(motion, previousMotion)) return false;
   if (motion.meanGyroRadS >= SLOW_GYRO_RAD_S) return true;
   return !(
-    isRepetitiveMotion(candidate, elbowSign) ||
+    isRepetitiveMotion(candidate, previousMotion, elbowSign) ||
     isJolt(candidate, elbowSign) ||
     isBackswing(motion.rotation, elbowSign)
   );
