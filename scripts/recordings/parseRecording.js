@@ -1,10 +1,9 @@
 import Papa from 'papaparse';
 
 const COLUMN_NAMES = ['t', 'ax', 'ay', 'az', 'gx', 'gy', 'gz'];
-const DELIMITERS = [',', ';', '\t', '|'];
 const NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
-/** A defect of the input file. Its message is meant for the person who supplied the file. */
+/** A defect of an input file. Its message is meant for the person who supplied the file. */
 export class RecordingError extends Error {
   name = 'RecordingError';
 }
@@ -12,22 +11,18 @@ export class RecordingError extends Error {
 const createRowError = (fileName, rowNumber, cause) =>
   new RecordingError(`${fileName}, row ${rowNumber}: ${cause}`);
 
-const parseRecords = (text, fileName) => {
-  const { data, errors } = Papa.parse(text, {
-    delimitersToGuess: DELIMITERS,
-    delimiter: findDelimiter(text),
-  });
-  const quoteError = errors.find((error) => error.type === 'Quotes');
-  if (quoteError) throw createRowError(fileName, quoteError.row + 1, quoteError.message);
+/** Returns the delimiter and the rows that are not blank, numbered as a spreadsheet shows them. */
+const parseTable = (text, fileName) => {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const { delimiter } = Papa.parse(normalizedText, { skipEmptyLines: 'greedy', preview: 10 }).meta;
+  const { data, errors } = Papa.parse(normalizedText, { delimiter });
+  if (errors.length > 0) throw createRowError(fileName, errors[0].row + 1, errors[0].message);
 
-  return data
+  const records = data
     .map((cells, index) => ({ cells, rowNumber: index + 1 }))
     .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
+  return { delimiter, records };
 };
-
-const findDelimiter = (text) =>
-  Papa.parse(text, { delimitersToGuess: DELIMITERS, skipEmptyLines: 'greedy', preview: 10 }).meta
-    .delimiter;
 
 const findColumnIndexes = ({ cells, rowNumber }, fileName) => {
   const headerNames = cells.map((cell) => cell.trim().toLowerCase());
@@ -44,7 +39,13 @@ const findColumnIndexes = ({ cells, rowNumber }, fileName) => {
   });
 };
 
-// Rounding to 1 µs removes the binary error of the product: 1.1 * 1000 is 1100.0000000000002.
+/** Returns NaN for anything but a decimal. Spreadsheets pair semicolons with decimal commas. */
+const parseNumber = (cell, delimiter) => {
+  const decimal = delimiter === ';' ? cell.trim().replace(',', '.') : cell.trim();
+  return NUMBER_PATTERN.test(decimal) ? Number(decimal) : NaN;
+};
+
+// Rounding to 1 µs removes the binary error of the product: 1.001 * 1000 is 1000.9999999999999.
 const convertToMilliseconds = (seconds) => Math.round(seconds * 1e6) / 1e3;
 
 /**
@@ -53,24 +54,26 @@ const convertToMilliseconds = (seconds) => Math.round(seconds * 1e6) / 1e3;
  * the row and the cause.
  */
 export const parseRecording = (text, fileName) => {
-  const [header, ...records] = parseRecords(text, fileName);
-  if (!header) throw new RecordingError(`${fileName}: the file is empty`);
+  if (text.includes('\0')) {
+    throw new RecordingError(`${fileName}: the file is not UTF-8 text; save it as "CSV UTF-8"`);
+  }
+  const { delimiter, records } = parseTable(text, fileName);
+  if (records.length === 0) throw new RecordingError(`${fileName}: the file is empty`);
+  const header = records[0];
   const columnIndexes = findColumnIndexes(header, fileName);
 
-  return records.map(({ cells, rowNumber }) => {
+  return records.slice(1).map(({ cells, rowNumber }) => {
     if (cells.length !== header.cells.length) {
       const cause = `expected ${header.cells.length} cells as in the header, got ${cells.length}`;
       throw createRowError(fileName, rowNumber, cause);
     }
-    const row = columnIndexes.map((cellIndex, columnIndex) => {
-      const cell = cells[cellIndex].trim();
-      if (!NUMBER_PATTERN.test(cell)) {
-        const cause = `column "${COLUMN_NAMES[columnIndex]}" must be a number such as -0.25, got "${cell}"`;
-        throw createRowError(fileName, rowNumber, cause);
-      }
-      return Number(cell);
+    const [seconds, ...readings] = COLUMN_NAMES.map((name, index) => {
+      const cell = cells[columnIndexes[index]];
+      const value = parseNumber(cell, delimiter);
+      if (Number.isFinite(value)) return value;
+      const cause = `column "${name}" must be a number such as -0.25, got "${cell}"`;
+      throw createRowError(fileName, rowNumber, cause);
     });
-    row[0] = convertToMilliseconds(row[0]);
-    return row;
+    return [convertToMilliseconds(seconds), ...readings];
   });
 };
