@@ -32,19 +32,22 @@ const portableProfileSchema = z.object({
 
 const backupSchema = z.object({
   version: z.literal(BACKUP_VERSION),
-  profile: portableProfileSchema,
-  reminders: remindersSchema,
+  profile: portableProfileSchema.nullable(),
+  reminders: remindersSchema.nullable(),
   sessions: z.array(z.object({ session: sessionSchema, detail: z.string().nullable() })),
 });
 
-/** `sessions` lists `{ session, detail }`, where `detail` is the stored text or null. */
+/**
+ * `sessions` lists `{ session, detail }`, where `detail` is the stored text. `profile`, `reminders`
+ * and `detail` are null where they could not be read.
+ */
 export const formatBackup = ({ exportedAt, profile, reminders, sessions }) =>
   JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt,
-    profile: portableProfileSchema.parse(profile),
-    reminders: reminders.map((reminder) => ({ ...reminder, notificationId: null })),
+    profile: profile && portableProfileSchema.parse(profile),
+    reminders: reminders && reminders.map((reminder) => ({ ...reminder, notificationId: null })),
     sessions,
   });
 

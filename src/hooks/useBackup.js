@@ -19,8 +19,8 @@ const ACKNOWLEDGE_ACTION = { label: 'OK' };
 const useBackup = () => {
   const { backupFiles, logger } = useServices();
   const { readAllSessions, restoreSessions } = useSessions();
-  const { profile, updateProfile } = useProfile();
-  const { reminders, replaceReminders } = useReminders();
+  const { status: profileStatus, profile, updateProfile } = useProfile();
+  const { status: remindersStatus, reminders, replaceReminders } = useReminders();
   const { showToast } = useToast();
   const [isBusy, setIsBusy] = useState(false);
   // A second press can arrive before `isBusy` has disabled the control.
@@ -37,8 +37,14 @@ const useBackup = () => {
 
   const runExport = async () => {
     try {
-      const options = { backupFiles, readAllSessions, profile, reminders, nowMs: Date.now() };
-      const incompleteCount = await exportBackup(options);
+      const incompleteCount = await exportBackup({
+        backupFiles,
+        readAllSessions,
+        // The defaults shown after a failed read must not replace real settings on import.
+        profile: profileStatus === 'ready' ? profile : null,
+        reminders: remindersStatus === 'ready' ? reminders : null,
+        nowMs: Date.now(),
+      });
       if (incompleteCount > 0) {
         showToast(describeIncompleteExport(incompleteCount), ACKNOWLEDGE_ACTION);
       }

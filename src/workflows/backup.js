@@ -28,7 +28,7 @@ export const importBackup = async ({
 
   const { sessions, profile, reminders } = parseBackup(file.text);
   const addedCount = await restoreSessions(sessions);
-  await updateProfile(profile);
-  await replaceReminders(reminders);
+  if (profile) await updateProfile(profile);
+  if (reminders) await replaceReminders(reminders);
   return { sessionCount: sessions.length, addedCount };
 };

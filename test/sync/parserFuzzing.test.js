@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createSamplePayload } from '../../dev/sampleData/samplePayload';
 import { BackupError, formatBackup } from '../../src/domain/backup';
 import { encodeDetail } from '../../src/domain/detailRecord';

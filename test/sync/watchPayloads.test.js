@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decodeDetail, encodeDetail } from '../../src/domain/detailRecord';
 import { parsePayload } from '../../src/domain/payload';
 import { MAX_SESSION_MS, MAX_SWING_COUNT } from '../../watch/core/core.constants';
