@@ -8,12 +8,12 @@ export const createFirstRunStyles = ({ tw }) => ({
   progressDot: tw`h-2 w-2 rounded-full bg-border`,
   currentProgressDot: tw`w-6 bg-accent`,
 
-  content: tw`grow gap-4 px-4 pb-3`,
+  content: tw`grow gap-4 px-4 pb-4`,
   picture: tw`min-h-32 grow p-0`,
   artwork: tw`absolute inset-0`,
   text: tw`gap-2 px-1`,
   note: tw`flex-row gap-2 px-1`,
-  actions: tw`flex-row flex-wrap gap-2 px-4 pt-1`,
+  actions: tw`flex-row flex-wrap gap-2 px-4 pt-2`,
   primaryAction: tw`grow-2 basis-32`,
   secondaryAction: tw`grow basis-28 px-3`,
 });

@@ -2,22 +2,22 @@ import { typography } from '../theme/typography';
 
 export const createSettingsStyles = ({ tw }) => ({
   fill: tw`flex-1`,
-  centeredText: tw`text-center`,
   divider: tw`h-px bg-border`,
 
   row: tw`min-h-touch flex-row items-center gap-3`,
   rowIcon: tw`h-10 w-10 items-center justify-center rounded-xl bg-surfaceRaised`,
+  switchIndicator: { pointerEvents: 'none' },
   notice: tw`gap-1 rounded-2xl bg-warningSurface p-3`,
   noticeTitle: tw`flex-row items-center gap-2`,
   noticeAction: tw`-mb-2 min-h-touch flex-row items-center gap-1 self-start`,
 
   watchSummary: tw`flex-row items-center gap-4`,
   watchPicture: tw`h-20 w-14`,
-  watchFeedback: tw`flex-row items-center gap-3 rounded-2xl bg-warningSurface p-3`,
+  watchFeedback: tw`flex-row items-center gap-3 rounded-2xl bg-night/40 p-3`,
 
   segments: tw`flex-row gap-1 rounded-full bg-surfaceRaised p-1`,
-  segment: tw`min-h-touch flex-1 flex-row items-center justify-center gap-2 rounded-full px-2`,
-  selectedSegment: tw`bg-button`,
+  segment: tw`min-h-touch flex-1 flex-row items-center justify-center gap-2 rounded-full border-2 border-transparent px-2`,
+  selectedSegment: tw`border-accent bg-surface`,
   segmentLabel: tw`shrink`,
 
   weekdays: tw`-mx-0.5 flex-row flex-wrap gap-y-1`,

@@ -27,9 +27,9 @@ const PronationIllustration = () => {
           <Stop offset="1" stopColor={colors.text} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <G transform="translate(0 38) scale(0.95)">
-        <RacketArtwork transform="rotate(-44)" faceScale={0.16} opacity={0.22} />
-        <RacketArtwork transform="rotate(-19)" faceScale={0.55} opacity={0.42} />
+      <G transform="translate(4 34) scale(0.92)">
+        <RacketArtwork transform="rotate(-44)" faceScale={0.16} opacity={0.25} hasGrip={false} />
+        <RacketArtwork transform="rotate(-19)" faceScale={0.55} opacity={0.45} hasGrip={false} />
         <G transform="rotate(12)">
           <G transform={FOREARM_TRANSFORM}>
             <Path d="M-50 68A50 17 0 0 1 50 68" {...arrowProps} strokeOpacity={0.4} />
@@ -71,7 +71,7 @@ const PronationIllustration = () => {
           </G>
         </G>
       </G>
-      <Shuttlecock transform="translate(122 -118) rotate(-112) scale(0.52)" />
+      <Shuttlecock transform="translate(122 -122) rotate(-112) scale(0.48)" />
     </Illustration>
   );
 };

@@ -4,55 +4,49 @@ import Shuttlecock from '../common/Shuttlecock';
 import Illustration from './Illustration';
 import RacketArtwork from './RacketArtwork';
 
-const SHIRT_PATH =
-  'M-40 -22Q-10 -22 22 -8L43 -5L40 19L20 17L12 66H-32L-36 8L-47 0L-56 -22L-42 -36Z';
-const SHORTS_PATH = 'M-32 68H12L31 97L7 109L-10 88L-25 108L-50 97Z';
+const PATHS = {
+  legs: 'M-42 76C-50 88 -58 98 -60 108C-64 120 -62 134 -64 148H-54C-51 134 -44 122 -43 110L-22 88Z M2 86L29 108C33 122 44 134 51 147L60 143C55 130 53 114 45 102C40 92 33 82 24 73Z',
+  shoes: 'M-66 146H-52L-51 157H-80Q-80 150 -66 146Z M49 146L61 140Q66 148 77 151V157H58Z',
+  freeArm:
+    'M-48 -36C-53 -48 -58 -58 -63 -66C-67 -78 -71 -92 -76 -104C-82 -108 -86 -116 -85 -124Q-83 -128 -80 -124L-74 -115L-70 -119Q-67 -119 -68 -115L-68 -106C-62 -94 -53 -82 -50 -72L-34 -46Z',
+  racketArm: 'M34 -22L62 -13C63 -30 67 -46 68 -62L78 -61C78 -42 81 -22 76 -6Q73 3 63 2L30 -4Z',
+  neck: 'M-14 -52H-1L1 -34H-16Z',
+  hair: 'M-25 -64C-30 -84 -14 -91 -3 -88C10 -86 14 -72 8 -60C5 -53 2 -50 -5 -49C-12 -49 -15 -54 -17 -63Q-21 -68 -25 -64Z',
+  shorts: 'M-27 44H15C20 54 28 66 34 78L10 96L-7 72L-24 96L-50 80C-42 68 -32 56 -27 44Z',
+  shirt:
+    'M-17 -39Q-7 -35 2 -38C14 -33 30 -28 45 -22L39 1L22 -2C18 14 14 28 17 48Q-6 54 -29 47C-26 28 -32 6 -36 -14C-44 -22 -50 -32 -54 -42L-35 -53Q-28 -42 -17 -39Z',
+};
 
 /** A player seen from behind, so that the racket is on the same side as the viewer's own. */
 const RacketArmIllustration = ({ handedness }) => {
   const { colors } = useTheme();
-  const limbProps = { fill: 'none', stroke: colors.text, strokeLinecap: 'round' };
   return (
     <Illustration
       label={`A player seen from behind, with the racket and the watch on the ${handedness} arm.`}
     >
-      <G transform={`scale(${handedness === 'left' ? -1 : 1} 1)`} strokeLinejoin="round">
-        <Ellipse cx={-8} cy={153} rx={96} ry={7} fill={colors.night} fillOpacity={0.35} />
-        <Path
-          d="M-34 96L-52 118L-62 147H-74M16 97L36 118L48 147H60"
-          {...limbProps}
-          strokeWidth={15}
-        />
-        <Path d="M-45 -20L-68 -52L-80 -90M34 6L68 10L82 -36" {...limbProps} strokeWidth={14} />
-        <Path d="M-8 -14L-7 -30" {...limbProps} strokeWidth={13} />
-        <Circle cx={-6} cy={-46} r={19} fill={colors.text} />
-        <Path d={SHORTS_PATH} fill={colors.night} stroke={colors.night} strokeWidth={4} />
-        <Path d={SHIRT_PATH} fill={colors.swings} stroke={colors.swings} strokeWidth={4} />
-        <RacketArtwork transform="translate(85 -46) rotate(-12) scale(0.54)" />
-        <Circle cx={85} cy={-46} r={10} fill={colors.text} />
-        <Circle cx={-82} cy={-95} r={9} fill={colors.text} />
-        <G transform="translate(78 -23) rotate(17)">
-          <Circle
-            r={27}
-            fill={colors.lime}
-            fillOpacity={0.16}
-            stroke={colors.lime}
-            strokeWidth={2.5}
-          />
-          <Circle
-            r={39}
-            fill="none"
-            stroke={colors.lime}
-            strokeOpacity={0.5}
-            strokeWidth={2.5}
-            strokeLinecap="round"
-            strokeDasharray="0.5 7"
-          />
-          <Rect x={-11} y={-5} width={22} height={10} rx={3} fill={colors.lime} />
-          <Rect x={-7} y={-8} width={14} height={16} rx={5} fill={colors.night} />
-          <Circle r={3} fill={colors.lime} />
+      <G transform={`scale(${handedness === 'left' ? -0.92 : 0.92} 0.92) translate(0 12)`}>
+        <Ellipse cy={157} rx={104} ry={6} fill={colors.night} fillOpacity={0.35} />
+        <Circle cx={73} cy={-52} r={36} fill={colors.lime} fillOpacity={0.14} />
+        <G fill={colors.text}>
+          <Path d={PATHS.legs} />
+          <Path d={PATHS.freeArm} />
+          <Path d={PATHS.racketArm} />
+          <Path d={PATHS.neck} />
+          <Ellipse cx={-9} cy={-66} rx={16} ry={19} />
         </G>
-        <Shuttlecock transform="translate(-112 -136) rotate(-55) scale(0.36)" />
+        <Path d={PATHS.hair} fill={colors.night} />
+        <Path d={PATHS.shorts} fill={colors.night} />
+        <Path d={PATHS.shirt} fill={colors.swings} />
+        <Path d={PATHS.shoes} fill={colors.swings} />
+        <RacketArtwork transform="translate(73 -74) rotate(-22) scale(0.52)" />
+        <Ellipse cx={73} cy={-71} rx={9} ry={11} fill={colors.text} />
+        <G transform="translate(73 -52) rotate(4)">
+          <Circle r={36} fill="none" stroke={colors.lime} strokeWidth={2.5} />
+          <Rect x={-8} y={-5} width={16} height={10} rx={2} fill={colors.night} />
+          <Rect x={-3} y={-9} width={16} height={18} rx={5} fill={colors.night} />
+          <Rect x={0} y={-6} width={10} height={12} rx={3} fill={colors.lime} />
+        </G>
+        <Shuttlecock transform="translate(-112 -158) rotate(-42) scale(0.36)" />
       </G>
     </Illustration>
   );

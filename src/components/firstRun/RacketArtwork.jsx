@@ -17,7 +17,7 @@ const STRINGS_PATH = STRING_OFFSETS.map((offset) => {
  * SVG content, 250 units long, pointing up from a grip at the origin. `faceScale` runs from near 0,
  * edge-on, to 1, face-on.
  */
-const RacketArtwork = ({ faceScale = 1, opacity = 1, transform }) => {
+const RacketArtwork = ({ faceScale = 1, opacity = 1, hasGrip = true, transform }) => {
   const { colors } = useTheme();
   return (
     <G transform={transform} opacity={opacity} fill="none" strokeLinecap="round">
@@ -35,7 +35,7 @@ const RacketArtwork = ({ faceScale = 1, opacity = 1, transform }) => {
         stroke={colors.white}
         strokeWidth={5}
       />
-      <Path d="M0 36V-50" stroke={colors.swings} strokeWidth={13} />
+      {hasGrip && <Path d="M0 36V-50" stroke={colors.swings} strokeWidth={13} />}
     </G>
   );
 };

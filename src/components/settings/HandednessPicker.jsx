@@ -18,7 +18,7 @@ const HandednessPicker = ({ handedness, onChange }) => {
     <View role="radiogroup" aria-label="Racket hand" style={styles.segments}>
       {OPTIONS.map(({ value, label, icon }) => {
         const isSelected = value === selectedValue;
-        const color = isSelected ? 'onButton' : 'textMuted';
+        const color = isSelected ? 'accent' : 'textMuted';
         return (
           <Touchable
             key={value}

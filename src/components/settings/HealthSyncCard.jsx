@@ -1,13 +1,14 @@
+import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { formatCount } from '../../helpers/format.helper';
 import { describeHealthSyncProblem } from '../../helpers/settingsMessages.helper';
 import useOptimisticSetting from '../../hooks/useOptimisticSetting';
+import useStyles from '../../hooks/useStyles';
+import { createSettingsStyles } from '../../styles/settings.styles';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Notice from './Notice';
 import SettingRow from './SettingRow';
-
-const SWITCH_HIT_SLOP = 12;
 
 const HealthSyncCard = ({
   storeName,
@@ -17,16 +18,21 @@ const HealthSyncCard = ({
   onChange,
   onRetry,
 }) => {
+  const styles = useStyles(createSettingsStyles);
   const [isOn, selectOn] = useOptimisticSetting(isEnabled, onChange);
   return (
     <Card>
-      <SettingRow icon="heart-pulse" title="Health sync" caption={`Save workouts to ${storeName}`}>
-        <Switch
-          aria-label="Health sync"
-          hitSlop={SWITCH_HIT_SLOP}
-          value={isOn}
-          onValueChange={selectOn}
-        />
+      <SettingRow
+        role="switch"
+        aria-checked={isOn}
+        icon="heart-pulse"
+        title="Health sync"
+        caption={`Save workouts to ${storeName}`}
+        onPress={() => selectOn(!isOn)}
+      >
+        <View aria-hidden style={styles.switchIndicator}>
+          <Switch value={isOn} />
+        </View>
       </SettingRow>
       <AppText variant="caption" color="textMuted">
         Adds each session as a badminton workout, with duration, calories and heart rate. This app

@@ -5,8 +5,8 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-/** An icon, a title and a caption, then `children`. With `onPress` the whole row is a button. */
-const SettingRow = ({ icon, title, caption, color, disabled, onPress, children }) => {
+/** An icon, a title and a caption, then `children`. With `onPress` the whole row is a control. */
+const SettingRow = ({ icon, title, caption, color, onPress, children, ...touchableProps }) => {
   const styles = useStyles(createSettingsStyles);
   const content = (
     <>
@@ -30,9 +30,9 @@ const SettingRow = ({ icon, title, caption, color, disabled, onPress, children }
     <Touchable
       aria-label={title}
       accessibilityHint={caption}
-      disabled={disabled}
       style={styles.row}
       onPress={onPress}
+      {...touchableProps}
     >
       {content}
     </Touchable>
