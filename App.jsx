@@ -1,5 +1,6 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import AppErrorBoundary from './src/components/AppErrorBoundary';
+import PrivacyLinkDialog from './src/components/settings/PrivacyLinkDialog';
 import ServicesContext from './src/context/Services.context';
 import RootNavigator from './src/navigation/RootNavigator';
 import HealthSyncProvider from './src/providers/HealthSyncProvider';
@@ -20,6 +21,7 @@ const App = ({ services }) => (
                 <HealthSyncProvider>
                   <RemindersProvider>
                     <RootNavigator />
+                    <PrivacyLinkDialog />
                   </RemindersProvider>
                 </HealthSyncProvider>
               </SessionsProvider>
