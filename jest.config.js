@@ -35,6 +35,8 @@ const createPlatformProject = (platform) => {
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     moduleNameMapper: {
       '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.js'],
   };
