@@ -3,6 +3,7 @@ import { generateEdgeScenarios } from './conformance/edgeScenarios.js';
 import { checkHosts, HOSTS } from './conformance/hosts.js';
 import { generateRandomScenarios } from './conformance/randomScenarios.js';
 import { generateRecordingScenario } from './conformance/recordingScenario.js';
+import { generateThresholdScenario } from './conformance/thresholdScenario.js';
 import { loadRecordings } from './evaluation/loadRecordings.js';
 import { exitWithUsage, parseCommandLine, reportRecordingError } from './recordings/commandLine.js';
 
@@ -25,7 +26,11 @@ const reportFailure = (message) => {
 };
 
 const runConformance = async (directory) => {
-  const generatedScenarios = [...generateEdgeScenarios(), ...generateRandomScenarios()];
+  const generatedScenarios = [
+    generateThresholdScenario(),
+    ...generateEdgeScenarios(),
+    ...generateRandomScenarios(),
+  ];
   console.log(describeScenarios(generatedScenarios, 'generated scenarios'));
   const missingCases = listMissingCoverage(listSteps(generatedScenarios));
   if (missingCases.length > 0) reportFailure(`No scenario produced: ${missingCases.join(', ')}`);
