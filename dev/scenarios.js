@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
 import { DEFAULT_PROFILE } from '../src/domain/profile';
 import { getDetailKey, PROFILE_KEY, SUMMARY_KEY_PREFIX } from '../src/storage/storageKeys';
+import { createFakeCardExporter } from '../test/fakes/fakeCardExporter';
 import { createFakeHealthStore } from '../test/fakes/fakeHealthStore';
 import { createFakeKeyValueStore } from '../test/fakes/fakeKeyValueStore';
 import { createFakeNotifications } from '../test/fakes/fakeNotifications';
 import { createFakeServices } from '../test/fakes/fakeServices';
-import { createFakeCardExporter } from '../test/fakes/fakeCardExporter';
 import { createEdgeCases } from './sampleData/edgeCases';
 import { createSampleHistory } from './sampleData/sampleHistory';
 import { createSamplePayload } from './sampleData/samplePayload';

@@ -3,10 +3,10 @@ import {
   MAX_BPM,
   MAX_HR_SAMPLE_COUNT,
   MAX_ROTATION_RAD_S,
-  MAX_SESSION_SECONDS,
   MAX_SPEED_KMH,
   MAX_SWING_COUNT,
 } from './payload';
+import { MAX_SESSION_SECONDS } from './payloadConsistency';
 import { createValidationError, parseJson, parseValue } from './validation';
 
 // A detail record holds one column of scaled integers per field, to keep it small.
@@ -17,28 +17,32 @@ const FOREHAND_FLAG = 1;
 const PRONATION_OK_FLAG = 2;
 const MAX_SCALED_ROTATION = MAX_ROTATION_RAD_S * ROTATION_SCALE;
 
-const defineSwingColumn = (valueSchema) => z.array(valueSchema).max(MAX_SWING_COUNT);
-const defineHrColumn = (valueSchema) => z.array(valueSchema).max(MAX_HR_SAMPLE_COUNT);
-const defineRange = (min, max) => z.number().min(min).max(max);
+/** One predicate per column, because a schema per value is many times slower in an interpreter. */
+const defineColumn = (maxLength, min, max, { isNullable = false } = {}) => {
+  const isValidValue = (value) =>
+    Number.isInteger(value) ? value >= min && value <= max : isNullable && value === null;
+  return z.custom(
+    (column) => Array.isArray(column) && column.length <= maxLength && column.every(isValidValue),
+    `at most ${maxLength} integers from ${min} to ${max}`,
+  );
+};
 
-const recordSchema = z.compile(
-  z.object({
-    swings: z.object({
-      intervalMs: defineSwingColumn(defineRange(0, MAX_SESSION_SECONDS * MS_PER_S)),
-      flags: defineSwingColumn(defineRange(0, FOREHAND_FLAG + PRONATION_OK_FLAG)),
-      speed: defineSwingColumn(defineRange(0, MAX_SPEED_KMH * SPEED_SCALE)),
-      peakGyro: defineSwingColumn(defineRange(0, MAX_SCALED_ROTATION)),
-      pronation: defineSwingColumn(
-        defineRange(-MAX_SCALED_ROTATION, MAX_SCALED_ROTATION).nullable(),
-      ),
-    }),
-    hr: z.object({
-      intervalS: defineHrColumn(defineRange(0, MAX_SESSION_SECONDS)),
-      runLength: defineHrColumn(z.int().min(1)),
-      bpm: defineHrColumn(defineRange(1, MAX_BPM)),
+const recordSchema = z.object({
+  swings: z.object({
+    intervalMs: defineColumn(MAX_SWING_COUNT, 0, MAX_SESSION_SECONDS * MS_PER_S),
+    flags: defineColumn(MAX_SWING_COUNT, 0, FOREHAND_FLAG + PRONATION_OK_FLAG),
+    speed: defineColumn(MAX_SWING_COUNT, 0, MAX_SPEED_KMH * SPEED_SCALE),
+    peakGyro: defineColumn(MAX_SWING_COUNT, 0, MAX_SCALED_ROTATION),
+    pronation: defineColumn(MAX_SWING_COUNT, -MAX_SCALED_ROTATION, MAX_SCALED_ROTATION, {
+      isNullable: true,
     }),
   }),
-);
+  hr: z.object({
+    intervalS: defineColumn(MAX_HR_SAMPLE_COUNT, 0, MAX_SESSION_SECONDS),
+    runLength: defineColumn(MAX_HR_SAMPLE_COUNT, 1, MAX_HR_SAMPLE_COUNT),
+    bpm: defineColumn(MAX_HR_SAMPLE_COUNT, 1, MAX_BPM),
+  }),
+});
 
 const sortByTime = (items) => [...items].sort((first, second) => first.t - second.t);
 

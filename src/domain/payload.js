@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { assertPayloadConsistency } from './payloadConsistency';
+import { assertPayloadConsistency, MAX_SESSION_SECONDS } from './payloadConsistency';
 import { createValidationError, parseJson, parseValue, ValidationError } from './validation';
 
 export const PAYLOAD_VERSION = 1;
@@ -7,7 +7,6 @@ export const MAX_PAYLOAD_BYTES = 16 * 1024 * 1024;
 export const MAX_NOTE_LENGTH = 200;
 
 // These limits admit every session that the watch can record and keep each stored value under 1 MB.
-export const MAX_SESSION_SECONDS = 24 * 60 * 60;
 export const MAX_SWING_COUNT = 20000;
 export const MAX_HR_SAMPLE_COUNT = 50000;
 export const MAX_SPEED_KMH = 420;

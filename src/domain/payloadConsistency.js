@@ -3,7 +3,8 @@ import { createValidationError } from './validation';
 // A sender may round its totals and drop the fraction of a second from its timestamps.
 const TIME_TOLERANCE_S = 1;
 const SPEED_TOLERANCE_KMH = 0.5;
-const MAX_DURATION_S = 24 * 60 * 60;
+
+export const MAX_SESSION_SECONDS = 24 * 60 * 60;
 
 const assertEqual = (path, value, expected) => {
   if (value !== expected) throw createValidationError(path, JSON.stringify(expected), value);
@@ -21,8 +22,8 @@ const calculateDurationS = (session) =>
 /** Throws a `ValidationError` if the fields of `session` contradict each other. */
 export const assertSessionConsistency = (session, name) => {
   const durationS = calculateDurationS(session);
-  if (!(durationS >= 0 && durationS <= MAX_DURATION_S)) {
-    const expectation = `0 to ${MAX_DURATION_S} s after startedAt`;
+  if (!(durationS >= 0 && durationS <= MAX_SESSION_SECONDS)) {
+    const expectation = `0 to ${MAX_SESSION_SECONDS} s after startedAt`;
     throw createValidationError(`${name}.endedAt`, expectation, session.endedAt);
   }
   const maxT = durationS + TIME_TOLERANCE_S;

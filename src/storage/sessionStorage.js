@@ -114,9 +114,8 @@ export const createSessionStorage = ({ keyValueStore, logger }) => {
 
   const deleteAllSessions = async () => {
     const keys = await keyValueStore.getAllKeys();
-    for (const sessionId of listSessionIds(keys)) {
-      await keyValueStore.setItem(getSummaryKey(sessionId), TOMBSTONE);
-    }
+    const tombstones = listSessionIds(keys).map((id) => [getSummaryKey(id), TOMBSTONE]);
+    if (tombstones.length > 0) await keyValueStore.multiSet(tombstones);
     const detailKeys = keys.filter((key) => key.startsWith(DETAIL_KEY_PREFIX));
     await keyValueStore.multiRemove([...detailKeys, IMPORT_FAILURE_KEY]);
   };

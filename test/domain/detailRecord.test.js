@@ -55,6 +55,8 @@ describe('decodeDetail', () => {
   });
 
   it('rejects a value that is not a number', () => {
-    expect(() => decodeDetail(text.replace('[100]', '["100"]'))).toThrow('detail.hr.bpm[0]');
+    expect(() => decodeDetail(text.replace('[100]', '["100"]'))).toThrow(
+      'detail.hr.bpm must be valid (at most 50000 integers from 1 to 300)',
+    );
   });
 });

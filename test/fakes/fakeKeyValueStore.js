@@ -48,6 +48,14 @@ export const createFakeKeyValueStore = (initialEntries = {}) => {
       if (typeof value !== 'string') throw new Error(`value must be a string, got ${typeof value}`);
       entries.set(key, value);
     },
+    // As on iOS, a failure leaves the earlier pairs written.
+    multiSet: async (pairs) => {
+      if (pairs.length === 0) throw new Error('pairs must not be empty');
+      for (const [key, value] of pairs) {
+        recordCall('multiSet', [key]);
+        entries.set(key, value);
+      }
+    },
     removeItem: async (key) => {
       recordCall('removeItem', [key]);
       entries.delete(key);

@@ -147,7 +147,7 @@ describe('deleting sessions', () => {
   it('lists what is left when deleting all fails partway', async () => {
     const app = await launchWithSessions();
     app.keyValueStore.failWhen(
-      ({ operation, keys }) => operation === 'setItem' && keys[0] === getSummaryKey(newerId),
+      ({ operation, keys }) => operation === 'multiSet' && keys[0] === getSummaryKey(newerId),
     );
     await expect(app.deleteAllSessions()).rejects.toThrow('Injected');
 

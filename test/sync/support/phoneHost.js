@@ -44,6 +44,9 @@ export const createPhoneHost = ({ onSendReceipt }) => {
     multiGet: wrapRead(appProcess, disk.multiGet),
     getAllKeys: wrapRead(appProcess, disk.getAllKeys),
     setItem: wrapWrite(appProcess, setItem),
+    multiSet: async (pairs) => {
+      for (const [key, value] of pairs) await wrapWrite(appProcess, setItem)(key, value);
+    },
     removeItem: wrapWrite(appProcess, disk.removeItem),
     multiRemove: wrapWrite(appProcess, disk.multiRemove),
   });
