@@ -18,7 +18,7 @@ export const createPageStyles = ({ tw, colors }) => ({
   tagline: tw`shrink`,
   links: tw`flex-row flex-wrap items-center gap-x-0.5`,
   linksLabel: tw`mr-2`,
-  link: tw`min-h-8 justify-center rounded-full px-2`,
+  link: tw`min-h-6 justify-center rounded-full px-2`,
   currentLink: tw`bg-surfaceRaised`,
 
   phoneCase: {

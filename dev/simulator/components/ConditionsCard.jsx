@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import AppText from '../../../src/components/common/AppText';
 import Card from '../../../src/components/common/Card';
 import useStyles from '../../../src/hooks/useStyles';
 import { isPhoneReachable } from '../engine/watchHost';
@@ -16,12 +17,20 @@ const CONDITIONS = [
   { name: 'isTransferCorrupt', label: 'Corrupt transfer', icon: 'file-alert-outline' },
 ];
 
+const describeConditions = (state) => {
+  const { isMotionDenied, isHeartRateDenied, isStartFailing } = state.conditions;
+  if (isMotionDenied || isHeartRateDenied || isStartFailing) return 'Applies at the next Start';
+  if (!isPhoneReachable(state)) return 'Handedness needs the phone';
+  return state.handedness === 'left' ? 'The phone is set to left-handed' : null;
+};
+
 const ConditionsCard = ({ simulator }) => {
   const styles = useStyles(createSimulatorStyles);
   const conditions = useSimulatorState(simulator, (state) => state.conditions);
   const handedness = useSimulatorState(simulator, (state) => state.handedness);
   const isReachable = useSimulatorState(simulator, isPhoneReachable);
   const hasSession = useSimulatorState(simulator, (state) => state.view?.screen === 'live');
+  const note = useSimulatorState(simulator, describeConditions);
 
   const chips = [
     {
@@ -47,7 +56,15 @@ const ConditionsCard = ({ simulator }) => {
   ];
 
   return (
-    <Card title="What if…" style={styles.card}>
+    <Card
+      title="What if…"
+      accessory={
+        <AppText variant="footnote" color="textMuted">
+          {note}
+        </AppText>
+      }
+      style={styles.card}
+    >
       <View style={styles.conditionGrid}>
         {chips.map((chip) => (
           <ControlChip key={chip.label} style={styles.conditionChip} {...chip} />

@@ -9,7 +9,7 @@ export const createSimulatorStyles = ({ tw, colors }) => ({
   strokeColumn: tw`flex-1 gap-3`,
 
   stage: tw`grow items-center justify-center gap-0 p-0`,
-  strap: { ...tw`absolute inset-y-0 w-40 self-center`, backgroundColor: `${colors.night}B3` },
+  strap: { ...tw`absolute bottom-0 top-0 w-40`, backgroundColor: `${colors.night}99` },
   stageContent: tw`items-center gap-2.5 pb-2.5 pt-4`,
   tapCounter: tw`flex-row items-center gap-1.5`,
 
@@ -19,11 +19,11 @@ export const createSimulatorStyles = ({ tw, colors }) => ({
   strokeLabel: tw`grow justify-center`,
   chip: tw`min-h-touch flex-row items-center gap-2 rounded-xl bg-surfaceRaised px-2.5`,
   checkedChip: tw`bg-button`,
-  clipChip: tw`grow justify-center`,
+  clipChip: tw`grow-2 justify-center`,
   conditionChip: tw`grow basis-2/5`,
   conditionGrid: tw`flex-row flex-wrap gap-1.5`,
-  speedControl: tw`flex-row rounded-xl bg-background`,
-  speedOption: tw`min-h-touch min-w-touch items-center justify-center rounded-xl`,
+  speedControl: tw`grow flex-row rounded-xl bg-background`,
+  speedOption: tw`min-h-touch min-w-touch grow items-center justify-center rounded-xl`,
   selectedSpeedOption: tw`border border-accent`,
 
   statusBar: tw`min-h-touch flex-row items-center gap-2 overflow-hidden rounded-xl bg-background pl-3`,

@@ -7,7 +7,7 @@ const SCREEN_HEIGHT = 284;
 const BEZEL_WIDTH = 7;
 const CASE_RADIUS = 62;
 
-export const COUNT_WIDTH = 136;
+export const COUNT_WIDTH = 128;
 
 /** A watch display is black in either colour scheme, and does not follow the phone's text size. */
 export const watchTheme = { ...darkTheme, allowsFontScaling: false };
@@ -39,7 +39,7 @@ export const watchStyles = {
   centeredScreen: tw`flex-1 items-center justify-center gap-2 px-4`,
   row: tw`flex-row items-center justify-between`,
   inline: tw`flex-row items-center gap-1.5`,
-  centeredText: tw`text-center`,
+  promptMessage: tw`mb-2 text-center`,
   notice: tw`flex-row items-center gap-1.5 self-stretch rounded-xl bg-warningSurface px-2 py-1.5`,
   pill: tw`min-h-touch items-center justify-center self-stretch rounded-full px-3`,
 

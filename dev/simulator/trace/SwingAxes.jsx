@@ -84,10 +84,10 @@ const SwingAxes = ({ geometry }) => {
         <Gridline key={index} geometry={geometry} {...gridline} />
       ))}
       <Line x1={xScale(0)} x2={xScale(0)} y1={top} y2={bottom} stroke={colors.textMuted} />
-      <PlotLabel x={0} y={top - 10} variant="footnoteStrong" color="speed">
+      <PlotLabel x={0} y={top - 11} variant="footnoteStrong" color="speed">
         Acceleration, g
       </PlotLabel>
-      <PlotLabel x={0} y={turnTop - 9} variant="footnoteStrong" color="accent">
+      <PlotLabel x={0} y={turnTop - 11} variant="footnoteStrong" color="accent">
         Forearm rotation, rad/s
       </PlotLabel>
       <PlotLabel x={xScale(0) - LABEL_GAP} y={bottom - LABEL_GAP} color="accent" textAnchor="end">

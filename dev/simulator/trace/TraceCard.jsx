@@ -2,7 +2,10 @@ import { View } from 'react-native';
 import AppText from '../../../src/components/common/AppText';
 import Card from '../../../src/components/common/Card';
 import useStyles from '../../../src/hooks/useStyles';
-import { GYRO_THRESHOLD_RAD_S } from '../../../watch/core/detection/detection.constants';
+import {
+  GYRO_THRESHOLD_RAD_S,
+  PRONATION_THRESHOLD_RAD_S,
+} from '../../../watch/core/detection/detection.constants';
 import { createTraceStyles } from '../styles/trace.styles';
 import useSimulatorState from '../useSimulatorState';
 import { explainSwing } from './explainSwing';
@@ -12,8 +15,8 @@ import SwingPlot from './SwingPlot';
 const SIDE_LABELS = { forehand: 'Forehand', backhand: 'Backhand' };
 
 const INTRODUCTION =
-  `A swing is an acceleration peak while the wrist rotates at over ${GYRO_THRESHOLD_RAD_S} rad/s. ` +
-  'The watch taps if a forehand crosses the upper dashed line inside the shaded window.';
+  `A swing is an acceleration peak with the wrist moving at over ${GYRO_THRESHOLD_RAD_S} rad/s. ` +
+  `The watch taps if the forearm passes ${PRONATION_THRESHOLD_RAD_S} rad/s in the shaded window.`;
 
 const TraceCard = ({ simulator }) => {
   const styles = useStyles(createTraceStyles);

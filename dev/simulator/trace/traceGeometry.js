@@ -9,8 +9,8 @@ import { LIVE_WINDOW_MS, SWING_WINDOW } from '../engine/swingTrace';
 const MIN_ACCELERATION_LIMIT_G = 10;
 const MIN_TURN_LIMIT_RAD_S = 30;
 
-const SWING_MARGIN = { top: 22, right: 2, bottom: 20, left: 28 };
-const PANEL_GAP = 26;
+const SWING_MARGIN = { top: 24, right: 2, bottom: 20, left: 28 };
+const PANEL_GAP = 34;
 const ACCELERATION_HEIGHT_RATIO = 0.34;
 const MARKER_ROW_HEIGHT = 12;
 

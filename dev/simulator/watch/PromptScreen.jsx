@@ -23,7 +23,7 @@ const PromptScreen = ({ view, onEvent }) => {
   return (
     <View style={styles.centeredScreen}>
       <AppText variant="subtitle">{title}</AppText>
-      <AppText variant="caption" color="textMuted" style={styles.centeredText}>
+      <AppText variant="caption" color="textMuted" style={styles.promptMessage}>
         {message}
       </AppText>
       <WatchButton

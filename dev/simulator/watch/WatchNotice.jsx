@@ -5,10 +5,10 @@ import { watchStyles as styles } from '../styles/watch.styles';
 
 const NOTICES = {
   permissionDenied: { icon: 'lock', text: 'Allow motion access in Settings to count swings.' },
-  startFailed: { icon: 'alert', text: 'The workout could not start. Try again.' },
-  workoutInterrupted: { icon: 'alert', text: 'Workout interrupted. Resume to carry on.' },
+  startFailed: { icon: 'alert', text: 'The workout could not start.\nTry again.' },
+  workoutInterrupted: { icon: 'alert', text: 'Workout interrupted.\nResume to carry on.' },
   recovered: { icon: 'restore', text: 'Session recovered.' },
-  storageFull: { icon: 'alert', text: 'Watch storage is full. This session is not saved yet.' },
+  storageFull: { icon: 'alert', text: 'Watch storage is full. A session is not saved yet.' },
 };
 
 const WatchNotice = ({ notice }) => (
