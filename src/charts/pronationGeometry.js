@@ -45,7 +45,11 @@ const buildValueAxis = (forehands, height) => {
   const stepRadS = TICK_STEPS_RAD_S.find((step) => maxRadS / step <= MAX_TICK_INTERVAL_COUNT);
   const topRadS = Math.ceil(maxRadS / stepRadS) * stepRadS;
   const scaleY = scaleLinear([0, topRadS], [height, 0]).clamp(true);
-  const valueTicks = range(0, topRadS + 1, stepRadS).map((value) => ({ value, y: scaleY(value) }));
+  const valueTicks = range(0, topRadS + 1, stepRadS).map((value) => ({
+    value,
+    y: scaleY(value),
+    isThreshold: value === PRONATION_THRESHOLD_RAD_S,
+  }));
   return { scaleY, valueTicks };
 };
 

@@ -10,9 +10,9 @@ const COACHING_SENTENCES = {
   consistent: ({ forehandPercent }) =>
     `With ${forehandPercent}% of your forehands correct the turn is reliable, so try holding it at a faster pace.`,
   nearMiss: ({ forehandCount, correctCount, turnSpeeds }) =>
-    `${formatInteger(turnSpeeds.nearMissCount)} of your ${formatInteger(forehandCount - correctCount)} slow turns were within ${PRONATION_THRESHOLD_RAD_S - NEAR_MISS_MIN_RAD_S} rad/s of the line, so stay loose and turn a little more sharply into the hit.`,
+    `${formatInteger(turnSpeeds.nearMissCount)} of your ${formatInteger(forehandCount - correctCount)} slow turns were within ${PRONATION_THRESHOLD_RAD_S - NEAR_MISS_MIN_RAD_S}\u00a0rad/s of the line, so stay loose and turn a little more sharply into the hit.`,
   developing: ({ forehandPercent }) =>
-    `${forehandPercent}% of your forehands had the turn, so groove it with easy clears and aim for a tap on every one.`,
+    `${forehandPercent}% of your forehands had the turn, so repeat it on easy clears and aim for a tap on every one.`,
   beginning: ({ forehandPercent }) =>
     `${forehandPercent}% of your forehands had the turn, so practise without a shuttle: lead with the racket’s edge, then turn it square as you would a door handle.`,
 };

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import Button from '../components/common/Button';
 import IconButton from '../components/common/IconButton';
 import StackScreen from '../components/common/StackScreen';
@@ -8,6 +7,7 @@ import NoteCard from '../components/report/NoteCard';
 import ReportDetails from '../components/report/ReportDetails';
 import ReportHero from '../components/report/ReportHero';
 import DeleteSessionDialog from '../components/sessions/DeleteSessionDialog';
+import { SHARE_ICON } from '../constants/icons.constants';
 import { ROUTES } from '../constants/navigation.constants';
 import { getSessionDay } from '../domain/localDay';
 import { formatRelativeDay, formatSessionTime } from '../helpers/format.helper';
@@ -18,8 +18,6 @@ import useSessionDeletion from '../hooks/useSessionDeletion';
 import useSessionDetail from '../hooks/useSessionDetail';
 import useSessions from '../hooks/useSessions';
 import useToday from '../hooks/useToday';
-
-const SHARE_ICON = Platform.select({ android: 'share-variant', default: 'export-variant' });
 
 const ReportScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;

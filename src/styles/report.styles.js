@@ -1,11 +1,10 @@
 export const createReportStyles = ({ tw }) => ({
-  badges: tw`flex-row flex-wrap gap-2`,
+  badges: tw`flex-row flex-wrap gap-1.5`,
   heroTotals: tw`flex-row items-center gap-4`,
   heroSwings: tw`flex-1`,
-  heroStats: tw`flex-row flex-wrap gap-y-2`,
-  statPair: tw`grow basis-36 flex-row`,
-  stat: tw`flex-1`,
-  statRow: tw`flex-row flex-wrap justify-between gap-x-3 gap-y-2`,
+  statGrid: tw`flex-row flex-wrap gap-y-2`,
+  statGridCell: tw`w-1/2`,
+  statRow: tw`flex-row flex-wrap justify-between gap-2`,
   leadingStatRow: tw`flex-row flex-wrap gap-x-8 gap-y-2`,
   headerAction: tw`-my-3 -mr-2.5`,
 
@@ -24,10 +23,10 @@ export const createReportStyles = ({ tw }) => ({
 
   meters: tw`gap-2`,
   meter: tw`flex-row items-center gap-2`,
-  meterLabel: tw`w-30 flex-row flex-wrap items-baseline gap-x-1.5`,
+  meterLabel: tw`w-28 flex-row flex-wrap items-baseline gap-x-1.5`,
   meterTrack: tw`h-2.5 flex-1 overflow-hidden rounded-full bg-surfaceRaised`,
   meterFill: tw`h-2.5 min-w-2.5 rounded-full`,
-  meterValue: tw`min-w-14 text-right`,
+  meterValue: tw`min-w-13 text-right`,
 
   healthStatus: tw`flex-row items-center gap-2 px-1 py-1`,
   healthStatusText: tw`flex-1`,

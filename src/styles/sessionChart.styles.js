@@ -9,5 +9,5 @@ export const createSessionChartStyles = ({ tw }) => ({
   correctSymbol: tw`h-2 w-2 rounded-full bg-accent`,
   slowSymbol: tw`h-2 w-2 rounded-full border border-textMuted`,
   trendSymbol: tw`h-0.5 w-3 rounded-full bg-text`,
-  bestRunSymbol: tw`h-1 w-3 rounded-full bg-warning`,
+  bestRunSymbol: tw`h-3 w-2.5 border-b-4 border-warning bg-warningSurface`,
 });

@@ -6,6 +6,7 @@ import AppText from '../common/AppText';
 
 const LABEL_HEIGHT = typography.footnote.lineHeight;
 const LABEL_PROPS = { variant: 'footnote', color: 'textMuted', allowFontScaling: false };
+const THRESHOLD_LABEL_PROPS = { variant: 'footnoteStrong', color: 'accent' };
 
 /** A label centred nearer than this to the right edge would leave the card. */
 const MIN_LABEL_INSET = 8;
@@ -27,10 +28,11 @@ const ChartLabels = ({ geometry: { valueTicks, timeTicks, pauseBands }, plot }) 
   const centerAt = (x, style) => [style, { left: plot.left + x - style.width / 2 }];
   return (
     <>
-      {valueTicks.map(({ value, y }) => (
+      {valueTicks.map(({ value, y, isThreshold }) => (
         <AppText
           key={value}
           {...LABEL_PROPS}
+          {...(isThreshold && THRESHOLD_LABEL_PROPS)}
           style={[styles.valueLabel, { top: plot.top + y - LABEL_HEIGHT / 2 }]}
         >
           {value}

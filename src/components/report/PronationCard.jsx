@@ -21,7 +21,7 @@ const PronationCard = ({ report: { pronation, pauses, durationS } }) => {
         <CardPlaceholder
           icon="badminton"
           title="No forehands detected"
-          message="If you hit some, check that the watch is on your racket arm and that Settings has the correct hand."
+          message="If you hit some, wear the watch on your racket arm and check your hand in Settings."
         />
       </Card>
     );

@@ -36,7 +36,8 @@ const findSelection = (geometry, touchPoint) => {
 
 const PronationChart = ({ pronation, pauses, durationS }) => {
   const styles = useStyles(createSessionChartStyles);
-  const { measuredForehands: forehands, bestRun } = pronation;
+  const forehands = pronation.measuredForehands;
+  const bestRun = pronation.bestRun?.count > 1 ? pronation.bestRun : null;
   const buildGeometry = useCallback(
     (size) => buildPronationGeometry({ forehands, pauses, durationS, ...size }),
     [forehands, pauses, durationS],
@@ -74,7 +75,7 @@ const PronationChart = ({ pronation, pauses, durationS }) => {
         ))}
       </View>
       <AppText variant="caption" color="textMuted">
-        {`${pointsText} A turn above the dashed ${PRONATION_THRESHOLD_RAD_S} rad/s line earns the tap.`}
+        {`${pointsText} A turn above the dashed ${PRONATION_THRESHOLD_RAD_S}\u00a0rad/s line earns the tap.`}
       </AppText>
     </>
   );

@@ -1,6 +1,24 @@
 import { Line, Path, Rect } from 'react-native-svg';
 import useTheme from '../../hooks/useTheme';
 
+const BAND_PADDING = 2;
+const BAND_BASE_HEIGHT = 4;
+
+const BestRunBand = ({ startX, endX, height }) => {
+  const { colors } = useTheme();
+  const bandProps = {
+    x: startX - BAND_PADDING,
+    width: endX - startX + 2 * BAND_PADDING,
+    fill: colors.warning,
+  };
+  return (
+    <>
+      <Rect {...bandProps} height={height} fillOpacity={0.14} />
+      <Rect {...bandProps} y={height - BAND_BASE_HEIGHT} height={BAND_BASE_HEIGHT} />
+    </>
+  );
+};
+
 /** SVG content. Correct turns are filled and slow ones hollow, so colour is not the only cue. */
 const PronationPlot = ({ geometry, plot, bestRun }) => {
   const { colors } = useTheme();
@@ -8,6 +26,13 @@ const PronationPlot = ({ geometry, plot, bestRun }) => {
   return (
     <>
       <Rect width={plot.width} height={thresholdY} fill={colors.accent} fillOpacity={0.06} />
+      {bestRun && (
+        <BestRunBand
+          startX={scaleX(bestRun.startT)}
+          endX={scaleX(bestRun.endT)}
+          height={plot.height}
+        />
+      )}
       <Line
         x2={plot.width}
         y1={thresholdY}
@@ -29,17 +54,6 @@ const PronationPlot = ({ geometry, plot, bestRun }) => {
             strokeLinecap="round"
           />
         </>
-      )}
-      {bestRun && (
-        <Line
-          x1={scaleX(bestRun.startT)}
-          x2={scaleX(bestRun.endT)}
-          y1={plot.height}
-          y2={plot.height}
-          stroke={colors.warning}
-          strokeWidth={5}
-          strokeLinecap="round"
-        />
       )}
     </>
   );

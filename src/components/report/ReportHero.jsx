@@ -8,6 +8,7 @@ import {
   getDurationQuantity,
   pluralizeNoun,
 } from '../../helpers/format.helper';
+import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useStyles from '../../hooks/useStyles';
 import { createReportStyles } from '../../styles/report.styles';
 import AppText from '../common/AppText';
@@ -17,12 +18,28 @@ import ProgressRing from '../common/ProgressRing';
 import Quantity from '../common/Quantity';
 import Stat from '../common/Stat';
 
+const MIN_WIDE_LAYOUT_WIDTH = 320;
+const RING_SIZES = { narrow: 104, wide: 120 };
+
+const listStats = (session) => [
+  { label: 'Duration', ...getDurationQuantity(session.activeSeconds) },
+  {
+    label: 'Average',
+    value: formatInteger(session.swingCount > 0 ? session.avgSpeedKmh : null),
+    unit: 'km/h',
+  },
+  { label: 'Fastest', value: formatMaxSpeed(session), unit: 'km/h' },
+  { label: 'Calories', value: formatInteger(session.calories), unit: 'kcal' },
+];
+
 const ReportHero = ({ session, badges = [] }) => {
   const styles = useStyles(createReportStyles);
-  const { swingCount, pronationCorrectCount, activeSeconds, calories } = session;
+  const [width, handleLayout] = useLayoutWidth();
+
+  const { swingCount, pronationCorrectCount } = session;
   const percent = calculatePronationPercent(session);
   const percentText = percent === null ? 'none' : `${percent}% of all swings`;
-  const averageSpeedText = formatInteger(swingCount > 0 ? session.avgSpeedKmh : null);
+  const isNarrow = width > 0 && width < MIN_WIDE_LAYOUT_WIDTH;
 
   return (
     <HeroCard>
@@ -35,9 +52,14 @@ const ReportHero = ({ session, badges = [] }) => {
           ))}
         </View>
       )}
-      <View style={styles.heroTotals}>
+      <View style={styles.heroTotals} onLayout={handleLayout}>
         <View accessible role="img" aria-label={`Pronation: ${percentText}`}>
-          <ProgressRing isAnimated percent={percent} size={116} strokeWidth={11}>
+          <ProgressRing
+            isAnimated
+            percent={percent}
+            size={isNarrow ? RING_SIZES.narrow : RING_SIZES.wide}
+            strokeWidth={10}
+          >
             <AppText variant="title" allowFontScaling={false}>
               {formatPercent(percent)}
             </AppText>
@@ -60,15 +82,15 @@ const ReportHero = ({ session, badges = [] }) => {
           </AppText>
         </View>
       </View>
-      <View style={styles.heroStats}>
-        <View style={styles.statPair}>
-          <Stat label="Duration" {...getDurationQuantity(activeSeconds)} style={styles.stat} />
-          <Stat label="Average" value={averageSpeedText} unit="km/h" style={styles.stat} />
-        </View>
-        <View style={styles.statPair}>
-          <Stat label="Fastest" value={formatMaxSpeed(session)} unit="km/h" style={styles.stat} />
-          <Stat label="Calories" value={formatInteger(calories)} unit="kcal" style={styles.stat} />
-        </View>
+      <View style={isNarrow ? styles.statGrid : styles.statRow}>
+        {listStats(session).map((stat) => (
+          <Stat
+            key={stat.label}
+            unitVariant="footnote"
+            style={isNarrow && styles.statGridCell}
+            {...stat}
+          />
+        ))}
       </View>
     </HeroCard>
   );

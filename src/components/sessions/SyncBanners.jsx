@@ -57,7 +57,7 @@ const SyncBanners = ({
           tone="info"
           icon="watch-import"
           title="Waiting for watch data"
-          message="Sessions arrive by themselves when you end them."
+          message="A session arrives here when you end it."
         />
       )}
     </>
