@@ -1,9 +1,9 @@
 import { KeyboardAvoidingView, Platform } from 'react-native';
-import Banner from '../components/common/Banner';
 import Card from '../components/common/Card';
 import TabScreen from '../components/common/TabScreen';
 import DataCard from '../components/settings/DataCard';
 import HealthSyncCard from '../components/settings/HealthSyncCard';
+import Notice from '../components/settings/Notice';
 import PrivacyPoints from '../components/settings/PrivacyPoints';
 import RemindersCard from '../components/settings/RemindersCard';
 import SwingCard from '../components/settings/SwingCard';
@@ -58,12 +58,10 @@ const SettingsScreen = () => {
     >
       <TabScreen title="Settings">
         {!isProfileReady && (
-          <Banner
-            tone="error"
-            icon="alert-circle-outline"
+          <Notice
             title="Your profile could not be loaded"
-            message="Nothing has been changed or deleted."
-            action={{ label: 'Retry', onPress: reloadProfile }}
+            message="Health sync, racket hand and zones are unavailable until it loads. Nothing has been changed or deleted."
+            action={{ label: 'Reload profile', onPress: reloadProfile }}
           />
         )}
         <WatchCard

@@ -35,7 +35,8 @@ export const createSettingsStyles = ({ tw }) => ({
   zones: tw`gap-2`,
   zoneRow: tw`flex-row items-center gap-3`,
   zoneMarker: tw`h-2.5 rounded-full`,
-  zoneMarkerColumn: tw`w-16`,
+  zoneMarkerColumn: tw`w-16 shrink`,
+  zoneLabel: tw`grow`,
 
   privacyPoints: tw`gap-3`,
   privacyPoint: tw`flex-row gap-3`,

@@ -1,10 +1,6 @@
-import { openApp, openTab, pressButton } from './support/app';
+import { pressButton } from './support/app';
 import { defineScreenshots } from './support/screenshots';
-
-const openSettings = async (page, scenario) => {
-  await openApp(page, scenario);
-  await openTab(page, 'Settings');
-};
+import { getReminderSwitch, openSettings } from './support/settings';
 
 const scrollToText = (page, text) =>
   page
@@ -15,15 +11,12 @@ const scrollToText = (page, text) =>
       element.scrollIntoView({ block: 'start' });
     });
 
-const toggleReminder = (page, weekdayName) =>
-  page.getByRole('switch', { name: `${weekdayName} reminder` }).click();
-
 defineScreenshots('settings', async ({ page, captureScreen }) => {
   await openSettings(page, 'empty');
   await captureScreen('settings');
 
   for (const weekdayName of ['Tuesday', 'Wednesday', 'Saturday']) {
-    await toggleReminder(page, weekdayName);
+    await getReminderSwitch(page, weekdayName).click();
   }
   await pressButton(page, 'Saturday at 18:00');
   await page.getByRole('textbox', { name: 'Time' }).fill('09:30');
@@ -46,14 +39,25 @@ defineScreenshots('settings', async ({ page, captureScreen }) => {
 
 defineScreenshots('settings with permissions denied', async ({ page, captureScreen }) => {
   await openSettings(page, 'denied');
-  await toggleReminder(page, 'Tuesday');
-  await page.getByText('Reminders need permission').waitFor({ state: 'visible' });
+  await getReminderSwitch(page, 'Tuesday').click();
+  await page.getByText('Notifications are off').waitFor();
   await page.getByText('Reminders need permission').waitFor({ state: 'hidden' });
   await scrollToText(page, 'Reminders');
   await captureScreen('settings-denied');
 });
 
-defineScreenshots('settings without a watch', async ({ page, captureScreen }) => {
-  await openSettings(page, 'notPaired');
-  await captureScreen('settings-not-paired');
-});
+const STATES = [
+  { scenario: 'notPaired', name: 'settings-not-paired' },
+  { scenario: 'appNotInstalled', name: 'settings-app-not-installed' },
+  { scenario: 'settingsFailure', name: 'settings-unreadable' },
+  { scenario: 'healthUnavailable', name: 'settings-health-unavailable', section: 'Health sync' },
+  { scenario: 'healthWriteFailure', name: 'settings-health-write-failure', section: 'Health sync' },
+];
+
+for (const { scenario, name, section } of STATES) {
+  defineScreenshots(`settings in the scenario ${scenario}`, async ({ page, captureScreen }) => {
+    await openSettings(page, scenario);
+    if (section) await scrollToText(page, section);
+    await captureScreen(name);
+  });
+}

@@ -15,6 +15,7 @@ const FINGERS = [
 ];
 const FOREARM_TRANSFORM = 'translate(-20 24) rotate(32)';
 
+/** A right hand, seen from the side of the palm. */
 const PronationIllustration = () => {
   const { colors } = useTheme();
   const outlineProps = { stroke: colors.heroStart, strokeWidth: 2, strokeLinecap: 'round' };
@@ -27,7 +28,7 @@ const PronationIllustration = () => {
           <Stop offset="1" stopColor={colors.text} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <G transform="translate(4 34) scale(0.92)">
+      <G transform="translate(-4 34) scale(-0.92 0.92)">
         <RacketArtwork transform="rotate(-44)" faceScale={0.16} opacity={0.25} hasGrip={false} />
         <RacketArtwork transform="rotate(-19)" faceScale={0.55} opacity={0.45} hasGrip={false} />
         <G transform="rotate(12)">
@@ -71,7 +72,7 @@ const PronationIllustration = () => {
           </G>
         </G>
       </G>
-      <Shuttlecock transform="translate(122 -122) rotate(-112) scale(0.48)" />
+      <Shuttlecock transform="translate(-122 -122) rotate(112) scale(0.48)" />
     </Illustration>
   );
 };

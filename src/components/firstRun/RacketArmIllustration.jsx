@@ -5,7 +5,7 @@ import Illustration from './Illustration';
 import RacketArtwork from './RacketArtwork';
 
 const PATHS = {
-  legs: 'M-42 76C-50 88 -58 98 -60 108C-64 120 -62 134 -64 148H-54C-51 134 -44 122 -43 110L-22 88Z M2 86L29 108C33 122 44 134 51 147L60 143C55 130 53 114 45 102C40 92 33 82 24 73Z',
+  legs: 'M-42 76C-50 88 -58 98 -60 108C-64 120 -62 134 -64 148H-54C-51 134 -44 122 -43 110L-22 88Z M6 85L29 108C33 122 44 134 51 147L60 143C55 130 53 114 45 102C40 92 33 82 24 73Z',
   shoes: 'M-66 146H-52L-51 157H-80Q-80 150 -66 146Z M49 146L61 140Q66 148 77 151V157H58Z',
   freeArm:
     'M-48 -36C-53 -48 -58 -58 -63 -66C-67 -78 -71 -92 -76 -104C-82 -108 -86 -116 -85 -124Q-83 -128 -80 -124L-74 -115L-70 -119Q-67 -119 -68 -115L-68 -106C-62 -94 -53 -82 -50 -72L-34 -46Z',
@@ -22,6 +22,7 @@ const RacketArmIllustration = ({ handedness }) => {
   const { colors } = useTheme();
   return (
     <Illustration
+      width={270}
       label={`A player seen from behind, with the racket and the watch on the ${handedness} arm.`}
     >
       <G transform={`scale(${handedness === 'left' ? -0.92 : 0.92} 0.92) translate(0 12)`}>

@@ -34,7 +34,7 @@ const TapStep = ({ onNext }) => {
   return (
     <StepLayout
       illustration={<TapIllustration />}
-      title="A tap means you got it"
+      title="Feel every good one"
       message="You need a paired watch. It taps your wrist on every forehand that you pronate well. No tap? Turn faster on the next one."
       action={{ label: 'Continue', onPress: onNext }}
     >
@@ -79,7 +79,7 @@ const HealthStep = ({ onNext }) => {
   return (
     <StepLayout
       illustration={<HealthIllustration />}
-      title="Make it count"
+      title="Log every workout"
       message={`Save each session to ${storeName} as a badminton workout, with calories and heart rate.`}
       {...actions}
     >
@@ -101,7 +101,7 @@ const NotificationsStep = ({ onNext }) => {
   return (
     <StepLayout
       illustration={<ReminderIllustration />}
-      title="Keep your training days"
+      title="Make it a habit"
       message="Allow notifications, then choose your days and times in Settings. You only get the reminders that you set."
       {...actions}
     />

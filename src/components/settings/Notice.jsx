@@ -5,7 +5,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-/** A warning inside a card, where a Banner would be too narrow. `action` is `{ label, onPress }`. */
+/** A warning with its action below the text, for narrow places. `action` is `{ label, onPress }`. */
 const Notice = ({ icon = 'alert-circle-outline', title, message, action }) => {
   const styles = useStyles(createSettingsStyles);
   return (

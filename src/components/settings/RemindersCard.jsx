@@ -60,7 +60,7 @@ const RemindersCard = ({
       )}
       {!hasReminders && !isBlocked && (
         <AppText variant="caption" color="textMuted">
-          Choose your training days, then a time for each.
+          Tap the days that you train.
         </AppText>
       )}
     </Card>

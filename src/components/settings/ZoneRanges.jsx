@@ -31,7 +31,7 @@ const ZoneRanges = ({ maxHeartRateBpm }) => {
               style={[styles.zoneMarker, { width: markerWidth, backgroundColor: colors[color] }]}
             />
           </View>
-          <AppText variant="captionStrong" style={styles.fill}>
+          <AppText variant="captionStrong" style={styles.zoneLabel}>
             {label}
           </AppText>
           <Quantity value={rangeText} unit="bpm" variant="numeralTiny" unitVariant="footnote" />
