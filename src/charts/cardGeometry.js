@@ -1,16 +1,37 @@
 import { max } from 'd3-array';
-import { pointRadial } from 'd3-shape';
+import { curveMonotoneX, line, pointRadial } from 'd3-shape';
+import { buildHeartRateGeometry } from './heartRateGeometry';
 
 export const DIAL_TICK_COUNT = 60;
 export const SPEED_BAR_COUNT = 36;
 
-/** Returns one path for the first `fraction` of a dial's ticks, clockwise from the top, and one for the rest. */
+/** A sparkline has this many times fewer points than the report's chart of the same width. */
+const SPARKLINE_STRETCH = 4;
+const PATH_DIGITS = 1;
+
+/** Returns a smooth heart-rate line that keeps the peaks and the gaps of `hr`. */
+export const buildSparklinePath = ({ hr, durationS, width, height }) => {
+  const { segments, scaleX, scaleY } = buildHeartRateGeometry({
+    hr,
+    durationS,
+    width: width / SPARKLINE_STRETCH,
+    height,
+  });
+  const drawLine = line(
+    (sample) => scaleX(sample.t) * SPARKLINE_STRETCH,
+    (sample) => scaleY(sample.bpm),
+  ).curve(curveMonotoneX);
+  return segments.map((samples) => drawLine(samples)).join('');
+};
+
+/** Returns a path of the first `fraction` of the ticks, clockwise from the top, and one of the rest. */
 export const buildDialGeometry = ({ fraction, innerRadius, outerRadius }) => {
+  const drawTick = line().digits(PATH_DIGITS);
   const ticks = Array.from({ length: DIAL_TICK_COUNT }, (_, index) => {
     const angleRad = (2 * Math.PI * index) / DIAL_TICK_COUNT;
-    return `M${pointRadial(angleRad, innerRadius)}L${pointRadial(angleRad, outerRadius)}`;
+    return drawTick([pointRadial(angleRad, innerRadius), pointRadial(angleRad, outerRadius)]);
   });
-  const filledCount = Math.ceil(fraction * DIAL_TICK_COUNT);
+  const filledCount = Math.round(fraction * DIAL_TICK_COUNT);
   return {
     filledPath: ticks.slice(0, filledCount).join(''),
     trackPath: ticks.slice(filledCount).join(''),

@@ -39,8 +39,8 @@ const RecordsScreen = ({ navigation }) => {
       ))}
       <AppText variant="caption" color="textMuted" style={styles.footnote}>
         {sessions.length === 0
-          ? 'Finish a session on your watch to set your first records.'
-          : 'Speed is an estimate of your racket’s speed, not the shuttle’s.'}
+          ? 'Your first session sets your first records.'
+          : 'Speed is estimated racket speed.'}
       </AppText>
     </TabScreen>
   );

@@ -2,11 +2,12 @@ import { CARD_SIZE } from '../theme/cardThemes';
 
 export const createShareScreenStyles = ({ tw }) => ({
   banner: tw`px-4 pb-2`,
+  chooser: tw`flex-1 justify-center gap-1 pb-1`,
   pager: tw`flex-1 justify-center overflow-hidden`,
   pages: tw`flex-row`,
   preview: tw`items-center justify-center overflow-hidden rounded-hero`,
   card: CARD_SIZE,
-  indicators: tw`mb-2 flex-row justify-center px-4`,
+  indicators: tw`flex-row justify-center px-4`,
   indicator: tw`min-h-12 min-w-18 items-center justify-center gap-1.5 px-2`,
   indicatorMark: tw`h-1.5 w-1.5 rounded-full bg-textMuted`,
   selectedIndicatorMark: tw`w-6 bg-accent`,
@@ -26,10 +27,11 @@ export const createCardPartStyles = ({ tw }) => ({
 
 export const createPosterCardStyles = ({ tw }) => ({
   card: tw`flex-1 gap-0 rounded-none px-10 py-9`,
-  lead: tw`flex-1 justify-end pb-7`,
-  leadTitle: tw`-mt-7 flex-row items-center gap-4`,
+  lead: tw`flex-1 justify-end pb-6`,
+  leadTitle: tw`flex-row items-center gap-4`,
+  raisedLeadTitle: tw`-mt-6`,
   recordTag: tw`flex-row items-center gap-1.5 rounded-full bg-warningSurface px-4 py-1.5`,
-  details: tw`gap-5`,
+  details: tw`mb-8 gap-5`,
 });
 
 export const createDialCardStyles = ({ tw, colors }) => ({

@@ -1,6 +1,7 @@
+import { test } from '@playwright/test';
 import { openApp, pressButton } from './support/app';
 import { defineScreenshots } from './support/screenshots';
-import { LAYOUT_NAMES, openShareCard, selectLayout } from './support/shareCard';
+import { downloadCard, LAYOUT_NAMES, openShareCard, selectLayout } from './support/shareCard';
 
 const SESSIONS_BY_STATE = {
   typical: { scenario: 'history', sessionIndex: 0 },
@@ -26,4 +27,14 @@ defineScreenshots('share card with photo permission denied', async ({ page, capt
   await openShareCard(page);
   await pressButton(page, 'Save');
   await captureScreen('share-denied');
+});
+
+test('exported share cards', async ({ page }) => {
+  await openApp(page);
+  await openShareCard(page);
+  for (const layoutName of LAYOUT_NAMES) {
+    await selectLayout(page, layoutName);
+    const download = await downloadCard(page, 'Share');
+    await download.saveAs(`screenshots/exports/${layoutName.toLowerCase()}.png`);
+  }
 });

@@ -23,7 +23,7 @@ const RecordContent = ({ description, isSet, isFeatured }) => {
       </View>
       <Quantity
         {...quantity}
-        variant={isFeatured ? 'numeralGiant' : 'numeralHero'}
+        variant={isFeatured && isSet ? 'numeralGiant' : 'numeralHero'}
         unitVariant="heading"
         color={isSet ? 'text' : 'textMuted'}
       />

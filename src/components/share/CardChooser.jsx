@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import { SHARE_ICON } from '../../constants/icons.constants';
 import useCardExport from '../../hooks/useCardExport';
 import useStyles from '../../hooks/useStyles';
 import { createShareScreenStyles } from '../../styles/shareCard.styles';
@@ -31,8 +32,10 @@ const CardChooser = (cardProps) => {
 
   return (
     <>
-      <CardPager cards={cards} {...selectionProps} />
-      <PageIndicators names={LAYOUT_NAMES} {...selectionProps} />
+      <View style={styles.chooser}>
+        <CardPager cards={cards} {...selectionProps} />
+        <PageIndicators names={LAYOUT_NAMES} {...selectionProps} />
+      </View>
       <View style={styles.actions}>
         <Button
           label="Save"
@@ -45,7 +48,7 @@ const CardChooser = (cardProps) => {
         />
         <Button
           label="Share"
-          icon="export-variant"
+          icon={SHARE_ICON}
           isBusy={pendingAction === 'share'}
           disabled={!isIdle}
           style={styles.action}

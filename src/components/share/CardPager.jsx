@@ -10,23 +10,16 @@ import { CARD_SIZE } from '../../theme/cardThemes';
 const PAGE_GAP = 12;
 /** Leaves the edge of the next card in view, as a cue to swipe. */
 const MIN_SIDE_MARGIN = 26;
-const MIN_VERTICAL_MARGIN = 4;
 
-const calculatePreviewScale = ({ width, height }) =>
-  Math.max(
-    0,
-    Math.min(
-      (width - 2 * MIN_SIDE_MARGIN) / CARD_SIZE.width,
-      (height - 2 * MIN_VERTICAL_MARGIN) / CARD_SIZE.height,
-    ),
-  );
+const fitScaleToWidth = (width) => Math.max(0, width - 2 * MIN_SIDE_MARGIN) / CARD_SIZE.width;
 
 /** Shows `cards`, each of CARD_SIZE, scaled to fit the available space. */
 const CardPager = ({ cards, selectedIndex, isEnabled, onSelect }) => {
   const styles = useStyles(createShareScreenStyles);
   const [pagerSize, setPagerSize] = useState({ width: 0, height: 0 });
 
-  const scale = calculatePreviewScale(pagerSize);
+  const maxScale = fitScaleToWidth(pagerSize.width);
+  const scale = Math.min(maxScale, pagerSize.height / CARD_SIZE.height);
   const previewSize = { width: CARD_SIZE.width * scale, height: CARD_SIZE.height * scale };
   const rowLayout = { gap: PAGE_GAP, marginLeft: (pagerSize.width - previewSize.width) / 2 };
   const { gesture, rowStyle } = usePagerSwipe({
@@ -41,7 +34,7 @@ const CardPager = ({ cards, selectedIndex, isEnabled, onSelect }) => {
     <GestureDetector gesture={gesture}>
       <View
         collapsable={false}
-        style={styles.pager}
+        style={[styles.pager, maxScale > 0 && { maxHeight: CARD_SIZE.height * maxScale }]}
         onLayout={(event) => setPagerSize(event.nativeEvent.layout)}
       >
         <Animated.View style={[styles.pages, rowLayout, rowStyle]}>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { buildSpeedBars } from '../../charts/cardGeometry';
-import { buildHeartRateGeometry } from '../../charts/heartRateGeometry';
+import { buildSparklinePath, buildSpeedBars } from '../../charts/cardGeometry';
 import { formatInteger } from '../../helpers/format.helper';
 import useStyles from '../../hooks/useStyles';
 import useTheme from '../../hooks/useTheme';
@@ -17,9 +16,9 @@ const CAPTION_HEIGHT = 28;
 const buildSeries = (session, detail, size) => {
   if (detail?.hr.length >= MIN_SAMPLE_COUNT) {
     const durationS = (Date.parse(session.endedAt) - Date.parse(session.startedAt)) / 1000;
-    const { linePath } = buildHeartRateGeometry({ hr: detail.hr, durationS, ...size });
+    const path = buildSparklinePath({ hr: detail.hr, durationS, ...size });
     const note = session.maxHr !== null && `Peak ${session.maxHr} bpm`;
-    return { title: 'Heart rate', note, path: linePath, strokeWidth: 3 };
+    return { title: 'Heart rate', note, path, strokeWidth: 3.5 };
   }
   if (detail?.swings.length >= MIN_SAMPLE_COUNT) {
     const bars = buildSpeedBars({ swings: detail.swings, ...size });

@@ -10,7 +10,8 @@ import CardSparkline from './CardSparkline';
 import CardStatRow from './CardStatRow';
 import CardText from './CardText';
 
-const MAX_SHORT_VALUE_LENGTH = 5;
+/** A longer value has a thousands comma, which needs smaller digits and room below them. */
+const MAX_SHORT_VALUE_LENGTH = 4;
 
 /** One very large number, set flush left on the green court. */
 const PosterCard = ({ content, session, detail }) => {
@@ -30,7 +31,7 @@ const PosterCard = ({ content, session, detail }) => {
           unitVariant="numeral"
           color="accent"
         />
-        <View style={styles.leadTitle}>
+        <View style={[styles.leadTitle, !isLongValue && styles.raisedLeadTitle]}>
           <CardText variant="title">{leadStat.label}</CardText>
           {leadStat.isRecord && (
             <View style={styles.recordTag}>
@@ -45,8 +46,8 @@ const PosterCard = ({ content, session, detail }) => {
       <View style={styles.details}>
         <CardSparkline session={session} detail={detail} width={460} height={124} color="text" />
         <CardStatRow stats={supportingStats} />
-        <CardBrand />
       </View>
+      <CardBrand />
     </HeroCard>
   );
 };

@@ -1,14 +1,15 @@
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { findColumnIndex } from '../../charts/trendGeometry';
+import { createChartGesture } from '../../helpers/chartGesture.helper';
 import { describeChart, describeWeek } from '../../helpers/trends.helper';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useStyles from '../../hooks/useStyles';
 import { createTrendsStyles } from '../../styles/trends.styles';
+import AppText from '../common/AppText';
 import TrendPlot from './TrendPlot';
 import WeekAxis from './WeekAxis';
 
-const DRAG_THRESHOLD = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A tap, a sideways drag or a screen reader's adjustment selects a week. */
@@ -17,22 +18,16 @@ const TrendChart = ({ metric, weeks, selectedIndex, onSelectWeek }) => {
   const [width, handleLayout] = useLayoutWidth();
 
   const columnWidth = width / weeks.length;
+  const hasEarlierValues = weeks.slice(0, -1).some((week) => week[metric.field] !== null);
 
-  const handleTouch = (event) => onSelectWeek(findColumnIndex(event.x, width, weeks.length));
+  const gesture = createChartGesture(({ x }) =>
+    onSelectWeek(findColumnIndex(x, width, weeks.length)),
+  );
 
   const handleAccessibilityAction = ({ nativeEvent }) => {
     const index = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
     if (index >= 0 && index < weeks.length) onSelectWeek(index);
   };
-
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onUpdate(handleTouch),
-    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(handleTouch),
-  );
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -53,6 +48,13 @@ const TrendChart = ({ metric, weeks, selectedIndex, onSelectWeek }) => {
         <View style={styles.plot}>
           {width > 0 && (
             <TrendPlot metric={metric} weeks={weeks} selectedIndex={selectedIndex} width={width} />
+          )}
+          {!hasEarlierValues && (
+            <View style={[styles.firstWeekHint, { right: columnWidth }]}>
+              <AppText variant="caption" color="textMuted" style={styles.centeredText}>
+                Fills in week by week
+              </AppText>
+            </View>
           )}
         </View>
         <WeekAxis weeks={weeks} selectedIndex={selectedIndex} />
