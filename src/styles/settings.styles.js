@@ -29,7 +29,7 @@ export const createSettingsStyles = ({ tw }) => ({
   timeWheel: tw`self-center`,
 
   fields: tw`flex-row flex-wrap gap-3`,
-  field: tw`grow basis-28 gap-1`,
+  field: tw`grow gap-1`,
   input: [tw`bg-surfaceRaised`, typography.heading],
   inputOutline: tw`rounded-2xl`,
   zones: tw`gap-2`,

@@ -1,11 +1,14 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { parseOptionalInteger } from '../../domain/profile';
 import useStyles from '../../hooks/useStyles';
 import useTheme from '../../hooks/useTheme';
 import { createSettingsStyles } from '../../styles/settings.styles';
 import AppText from '../common/AppText';
+
+// Scaled with the system's text size, so that two fields stack before a label wraps.
+const MIN_FIELD_WIDTH = 112;
 
 /**
  * An optional whole number within `range`, saved as soon as it is valid. `onChange` resolves to
@@ -14,6 +17,7 @@ import AppText from '../common/AppText';
 const IntegerField = ({ label, placeholder, value, range, onChange }) => {
   const styles = useStyles(createSettingsStyles);
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [draftText, setDraftText] = useState(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -36,7 +40,7 @@ const IntegerField = ({ label, placeholder, value, range, onChange }) => {
   };
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
       <AppText aria-hidden variant="caption" color="textMuted">
         {label}
       </AppText>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { WEEKDAY_NAMES } from '../../constants/labels.constants';
 import { DAYS_PER_WEEK } from '../../domain/localDay';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
@@ -11,6 +11,7 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
 const NARROW_COLUMN_COUNT = 4;
+const LABEL_WIDTH = 36;
 
 const WeekdayToggle = ({ reminder, width, disabled, onChange }) => {
   const styles = useStyles(createSettingsStyles);
@@ -38,11 +39,13 @@ const WeekdayToggle = ({ reminder, width, disabled, onChange }) => {
   );
 };
 
-/** One row of seven, or two rows where seven touch targets do not fit. */
+/** One row of seven, or two rows where seven touch targets or labels do not fit. */
 const WeekdayToggles = ({ reminders, disabled, onChange }) => {
   const styles = useStyles(createSettingsStyles);
   const [width, handleLayout] = useLayoutWidth();
-  const isNarrow = width > 0 && width < DAYS_PER_WEEK * MIN_TOUCH_TARGET;
+  const { fontScale } = useWindowDimensions();
+  const minCellWidth = Math.max(MIN_TOUCH_TARGET, LABEL_WIDTH * fontScale);
+  const isNarrow = width > 0 && width < DAYS_PER_WEEK * minCellWidth;
   const columnCount = isNarrow ? NARROW_COLUMN_COUNT : DAYS_PER_WEEK;
   // Rounded down, since seven exact sevenths can add up to more than the row and wrap.
   const columnWidth = `${Math.floor(10000 / columnCount) / 100}%`;
