@@ -1,6 +1,11 @@
 import { Platform } from 'react-native';
 import { DEFAULT_PROFILE } from '../src/domain/profile';
-import { getDetailKey, PROFILE_KEY, SUMMARY_KEY_PREFIX } from '../src/storage/storageKeys';
+import {
+  getDetailKey,
+  PROFILE_KEY,
+  REMINDERS_KEY,
+  SUMMARY_KEY_PREFIX,
+} from '../src/storage/storageKeys';
 import { createFakeCardExporter } from '../test/fakes/fakeCardExporter';
 import { createFakeHealthStore } from '../test/fakes/fakeHealthStore';
 import { createFakeKeyValueStore } from '../test/fakes/fakeKeyValueStore';
@@ -38,16 +43,36 @@ const configureEdgeCases = (nowMs) => {
   return { entries };
 };
 
+const configureUnreadableSessions = (nowMs) => {
+  const entries = createStoredHistory({ nowMs, sessionCount: 5 });
+  const summaryKeys = Object.keys(entries).filter((key) => key.startsWith(SUMMARY_KEY_PREFIX));
+  for (const key of summaryKeys.slice(0, 2)) entries[key] = '{"id":';
+  return { entries };
+};
+
 /** `entries` are already stored at launch; `payloads` wait in the link's inbox. */
 const SCENARIOS = {
   history: (nowMs) => ({ payloads: createHistoryPayloads(nowMs) }),
   firstRun: () => ({ profile: null }),
   empty: () => ({}),
   notPaired: () => ({ pairingStatus: 'notPaired' }),
+  appNotInstalled: () => ({ pairingStatus: 'appNotInstalled' }),
   denied: (nowMs) => ({ payloads: createHistoryPayloads(nowMs), permission: 'denied' }),
   storageFailure: (nowMs) => ({
     entries: createStoredHistory({ nowMs, sessionCount: 3 }),
     areSummariesUnreadable: true,
+  }),
+  writeFailure: (nowMs) => ({
+    entries: createStoredHistory({ nowMs, sessionCount: 3, healthSynced: true }),
+    payloads: [createSamplePayload({ swingCount: 10 })],
+    isStorageFull: true,
+  }),
+  unreadableSessions: configureUnreadableSessions,
+  settingsFailure: () => ({ profile: null, entries: { [PROFILE_KEY]: '{', [REMINDERS_KEY]: '{' } }),
+  healthUnavailable: () => ({ healthPermission: 'unavailable' }),
+  healthWriteFailure: (nowMs) => ({
+    entries: createStoredHistory({ nowMs, sessionCount: 3 }),
+    isHealthStoreFailing: true,
   }),
   importFailure: configureImportFailure,
   longHistory: (nowMs) => ({
@@ -58,13 +83,25 @@ const SCENARIOS = {
 
 export const SCENARIO_NAMES = Object.keys(SCENARIOS);
 
-const createStore = ({ profile = SAMPLE_PROFILE, entries, areSummariesUnreadable }) => {
+const createStore = ({
+  profile = SAMPLE_PROFILE,
+  entries,
+  areSummariesUnreadable,
+  isStorageFull,
+}) => {
   const keyValueStore = createFakeKeyValueStore(entries);
   if (profile) keyValueStore.entries.set(PROFILE_KEY, JSON.stringify(profile));
   if (areSummariesUnreadable) {
     keyValueStore.failWhen(({ keys }) => keys.some((key) => key.startsWith(SUMMARY_KEY_PREFIX)));
   }
+  if (isStorageFull) keyValueStore.failWrites();
   return keyValueStore;
+};
+
+const createHealthStore = ({ permission, healthPermission = permission, isHealthStoreFailing }) => {
+  const healthStore = createFakeHealthStore({ permission: healthPermission });
+  if (isHealthStoreFailing) healthStore.isFailing = true;
+  return healthStore;
 };
 
 const createFileServices = (permission) =>
@@ -85,7 +122,7 @@ export const createScenarioServices = async (name = 'history') => {
   return createFakeServices({
     keyValueStore: createStore(scenario),
     watchLink: createFakeWatchLink({ payloads, pairingStatus }),
-    healthStore: createFakeHealthStore({ permission }),
+    healthStore: createHealthStore(scenario),
     notifications: createFakeNotifications({ permission }),
     ...createFileServices(permission),
   });
