@@ -56,7 +56,7 @@
     <string name="done">Done</string>
 
     <string name="permission_denied_title">Allow activity</string>
-    <string name="permission_denied_message">Featherturn needs the Physical activity permission to count swings.</string>
+    <string name="permission_denied_message">Turn on Physical activity to count swings.</string>
     <string name="start_failed_title">Couldn’t start</string>
     <string name="start_failed_message">End any other workout, then try again.</string>
     <string name="workout_interrupted_title">Workout stopped</string>
