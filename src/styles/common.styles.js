@@ -30,7 +30,7 @@ export const createCommonStyles = ({ tw }) => ({
   state: tw`grow items-center justify-center gap-3 px-4 py-6`,
   stateText: tw`max-w-72 text-center`,
   stateAction: tw`mt-3`,
-  illustration: tw`mb-3 h-48 w-48 items-center justify-center rounded-full bg-surface`,
+  illustration: tw`mb-3 aspect-square max-h-48 grow basis-28 items-center justify-center rounded-full bg-surface`,
 
   screen: tw`flex-1 bg-background`,
   screenContent: tw`grow gap-3 px-4`,

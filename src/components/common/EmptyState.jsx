@@ -28,7 +28,7 @@ const EmptyState = ({ icon, title, message, action }) => {
           />
           {!icon && <Shuttlecock transform="rotate(35)" />}
         </Svg>
-        {icon && <Icon name={icon} size={72} />}
+        {icon && <Icon name={icon} size={56} />}
       </View>
       <AppText role="heading" variant="subtitle" style={styles.stateText}>
         {title}
