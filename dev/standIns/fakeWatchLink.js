@@ -29,7 +29,8 @@ const createLatestValueEmitter = () => {
  * The `WatchLink` of docs/watch-link.md in memory, with the watch's end as `watchSide`.
  * `payloads` are objects that already wait in the inbox; a repeated one is delivered again.
  * While the watch is unreachable, messages in both directions wait, as in a queued transfer.
- * For tests: `receipts` lists what the phone answered, and `waitUntilIdle` awaits the deliveries.
+ * For tests: `receipts` lists what the phone answered, `rejectedSessionIds` the rejected payloads
+ * that it still keeps, and `waitUntilIdle` awaits the deliveries.
  */
 export const createFakeWatchLink = ({
   payloads = [],
@@ -42,6 +43,7 @@ export const createFakeWatchLink = ({
     sessionId: payload.session.id,
   }));
   const receipts = [];
+  const rejectedSessionIds = new Set();
   const queuedMessages = [];
   const arrivalEmitter = createEmitter();
   const receiptEmitter = createEmitter();
@@ -90,7 +92,11 @@ export const createFakeWatchLink = ({
   return {
     onPayload: subscribeToPayloads,
     ack: (sessionId) => sendReceipt(sessionId, 'stored'),
-    rejectPayload: (sessionId) => sendReceipt(sessionId, 'rejected'),
+    rejectPayload: (sessionId) => {
+      rejectedSessionIds.add(sessionId);
+      return sendReceipt(sessionId, 'rejected');
+    },
+    clearRejectedPayloads: async () => rejectedSessionIds.clear(),
     getPairingStatus: async () => status.pairingStatus,
     isReachable: async () => status.isReachable,
     onStatusChange: statusEmitter.subscribe,
@@ -99,6 +105,7 @@ export const createFakeWatchLink = ({
     onSettings: watchSettingsEmitter.subscribe,
 
     receipts,
+    rejectedSessionIds,
     waitUntilIdle: () => deliveryChain,
     watchSide: {
       sendPayload: (json, sessionId) =>

@@ -68,6 +68,7 @@ export const createWatchLink = (nativeModule = watchLinkModule) => {
     onPayload: subscribeToPayloads,
     ack: (sessionId) => nativeModule.acknowledgePayload(sessionId),
     rejectPayload: (sessionId) => nativeModule.rejectPayload(sessionId),
+    clearRejectedPayloads: () => nativeModule.clearRejectedPayloads(),
     getPairingStatus: () => nativeModule.getPairingStatus(),
     isReachable: () => nativeModule.isReachable(),
     onStatusChange: (listener) => subscribeToEvent(nativeModule, 'statusChanged', () => listener()),

@@ -78,6 +78,7 @@ export const createSessionController = (services, dispatch) => {
   const deleteAllSessions = async () => {
     await removeExportedFiles();
     await sessionStorage.deleteAllSessions().finally(loadSessions);
+    await watchLink.clearRejectedPayloads();
   };
   const restoreSessions = (entries) =>
     sessionStorage.restoreSessions(entries).finally(loadSessions);

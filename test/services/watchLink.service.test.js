@@ -32,6 +32,7 @@ const createFakeNativeModule = (payloadsBySessionId) => {
     readPayload: jest.fn(async (sessionId) => inbox.get(sessionId)),
     acknowledgePayload: async (sessionId) => inbox.delete(sessionId),
     rejectPayload: jest.fn(async (sessionId) => inbox.delete(sessionId)),
+    clearRejectedPayloads: jest.fn(async () => {}),
     getPairingStatus: async () => 'appNotInstalled',
     isReachable: async () => true,
     sendSettings: jest.fn(async () => {}),
@@ -176,6 +177,15 @@ describe('rejectPayload', () => {
     await watchLink.rejectPayload('first');
 
     expect(nativeModule.rejectPayload).toHaveBeenCalledWith('first');
+  });
+});
+
+describe('clearRejectedPayloads', () => {
+  it('rejects when the native deletion fails', async () => {
+    const { nativeModule, watchLink } = setUpWatchLink();
+    nativeModule.clearRejectedPayloads.mockRejectedValue(new Error('I/O error'));
+
+    await expect(watchLink.clearRejectedPayloads()).rejects.toThrow('I/O error');
   });
 });
 

@@ -126,6 +126,24 @@ describe('deleting sessions', () => {
     expect(app.state).toMatchObject({ sessions: [], unreadableIds: [] });
   });
 
+  it('removes the rejected payloads when deleting all', async () => {
+    const app = await launchSessionHarness();
+    await app.sendJson('{', newerId);
+    expect([...app.watchLink.rejectedSessionIds]).toEqual([newerId]);
+
+    await app.deleteAllSessions();
+
+    expect([...app.watchLink.rejectedSessionIds]).toEqual([]);
+  });
+
+  it('deletes the sessions and reports a failure to remove the rejected payloads', async () => {
+    const app = await launchWithSessions();
+    app.watchLink.clearRejectedPayloads = () => Promise.reject(new Error('I/O error'));
+    await expect(app.deleteAllSessions()).rejects.toThrow('I/O error');
+
+    expect(app.listSessionIds()).toEqual([]);
+  });
+
   it('keeps the session whole when the tombstone cannot be written', async () => {
     const app = await launchWithSessions((store) => store.failWrites());
     await expect(app.deleteSession(newerId)).rejects.toThrow('Injected');
