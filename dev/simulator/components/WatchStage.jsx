@@ -14,7 +14,6 @@ const WatchStage = ({ simulator }) => {
   const tapCount = useSimulatorState(simulator, (state) => state.tapCount);
   return (
     <HeroCard style={styles.stage}>
-      <View style={styles.strap} />
       <View style={styles.stageContent}>
         <Watch view={view} tapCount={tapCount} onEvent={simulator.pressWatchButton} />
         <View style={styles.tapCounter}>

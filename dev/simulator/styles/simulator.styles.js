@@ -1,4 +1,4 @@
-export const createSimulatorStyles = ({ tw, colors }) => ({
+export const createSimulatorStyles = ({ tw }) => ({
   fill: tw`flex-1`,
   shrinking: tw`shrink`,
   centeredText: tw`text-center`,
@@ -9,12 +9,12 @@ export const createSimulatorStyles = ({ tw, colors }) => ({
   strokeColumn: tw`flex-1 gap-3`,
 
   stage: tw`grow items-center justify-center gap-0 p-0`,
-  strap: { ...tw`absolute bottom-0 top-0 w-40`, backgroundColor: `${colors.night}99` },
-  stageContent: tw`items-center gap-2.5 pb-2.5 pt-4`,
+  stageContent: tw`items-center gap-2.5 pb-2.5 pt-3`,
   tapCounter: tw`flex-row items-center gap-1.5`,
 
   card: tw`gap-2`,
   buttonRow: tw`flex-row flex-wrap gap-2`,
+  strokePair: tw`min-w-38 flex-1 flex-row gap-2`,
   strokeButton: tw`min-h-18 flex-1 items-center gap-0.5 rounded-2xl bg-surfaceRaised px-1 py-2`,
   strokeLabel: tw`grow justify-center`,
   chip: tw`min-h-touch flex-row items-center gap-2 rounded-xl bg-surfaceRaised px-2.5`,

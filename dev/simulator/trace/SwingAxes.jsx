@@ -8,7 +8,7 @@ import {
 import { PRONATION_TOLERANCE_MS } from '../../../watch/core/detection/pronation';
 import PlotLabel from './PlotLabel';
 
-const TIME_TICKS_MS = [-400, -PRONATION_WINDOW_MS, 0, 200];
+const TIME_TICKS_MS = [-400, -PRONATION_WINDOW_MS, 0, 150];
 const TEXT_CENTER_OFFSET = 4;
 const LABEL_GAP = 6;
 
