@@ -60,6 +60,15 @@ describe.each(PLATFORMS)('the $language module', (platform) => {
   });
 });
 
+describe('WatchLinkModule.kt', () => {
+  it('gives every Coroutine lambda an arrow, without which the overload is ambiguous', () => {
+    const source = readSource(`${PHONE_KOTLIN_DIRECTORY}/WatchLinkModule.kt`);
+    const firstLines = findNames(source, / Coroutine \{(.*)/g);
+
+    expect(firstLines.filter((line) => !line.includes('->'))).toEqual([]);
+  });
+});
+
 describe('expo-module.config.json', () => {
   const { apple, android } = moduleConfig;
 
