@@ -65,6 +65,7 @@ export const createPhoneHost = ({ onSendReceipt }) => {
     readPayload: async (sessionId) => inbox.get(sessionId),
     acknowledgePayload: createReceiptSender(appProcess, 'stored'),
     rejectPayload: createReceiptSender(appProcess, 'rejected'),
+    clearRejectedPayloads: wrapWrite(appProcess, () => {}),
   });
 
   const launch = () => {
