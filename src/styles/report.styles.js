@@ -1,6 +1,6 @@
 export const createReportStyles = ({ tw }) => ({
   badges: tw`flex-row flex-wrap gap-1.5`,
-  heroTotals: tw`flex-row items-center gap-4`,
+  heroTotals: tw`flex-row items-center gap-3`,
   heroSwings: tw`flex-1`,
   statGrid: tw`flex-row flex-wrap gap-y-2`,
   statGridCell: tw`w-1/2`,

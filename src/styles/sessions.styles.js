@@ -9,10 +9,10 @@ export const createSessionsStyles = ({ tw }) => ({
 
   week: tw`gap-1`,
   weekTotals: tw`flex-row items-end justify-between gap-3`,
-  weekSwings: tw`flex-1`,
+  weekSwings: tw`min-w-36 flex-1`,
   weekStats: tw`mt-1 flex-row flex-wrap gap-x-6 gap-y-2`,
-  weekBars: tw`flex-row items-end`,
-  weekDay: tw`w-4 items-center gap-1`,
+  weekBars: tw`shrink flex-row items-end`,
+  weekDay: tw`w-4 shrink items-center gap-1`,
   weekBar: tw`w-2.5 rounded bg-accent`,
   restDayBar: tw`h-1 w-2.5 rounded bg-surfaceRaised`,
 });

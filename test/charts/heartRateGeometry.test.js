@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildHeartRateGeometry, findNearestSample } from '../../src/charts/heartRateGeometry';
 
 const SIZE = { width: 300, height: 100 };

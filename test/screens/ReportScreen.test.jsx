@@ -96,7 +96,7 @@ describe('pronation in the report', () => {
     await renderReport(buildPatternPayload('CCBCNB'));
 
     expectLabels('Pronation: 50% of all swings', 'Of forehands: 75%', 'Best run: 3 in a row');
-    expectLabels('Average turn: 11.3 rad/s', /3 of 4 forehands turned faster than 10 rad\/s/);
+    expectLabels('Avg. turn: 11.3 rad/s', /3 of 4 forehands turned faster than 10 rad\/s/);
   });
 
   test('gives the value of a touched forehand', async () => {

@@ -63,7 +63,7 @@ const NoteEditor = ({ session, onBack }) => {
         </ScrollView>
         <ConfirmDialog
           isVisible={draft.isDiscardPending}
-          title="Discard your changes?"
+          title="Discard changes?"
           message="This note has not been saved."
           cancelLabel="Keep editing"
           confirmLabel="Discard"

@@ -32,9 +32,19 @@ const PronationCard = ({ report: { pronation, pauses, durationS } }) => {
       <View style={turnSpeeds ? styles.statRow : styles.leadingStatRow}>
         <Stat label="Of forehands" value={formatPercent(forehandPercent)} color="accent" />
         {turnSpeeds && (
-          <Stat label="Average turn" value={formatTurnSpeed(turnSpeeds.averageRadS)} unit="rad/s" />
+          <Stat
+            label="Avg. turn"
+            value={formatTurnSpeed(turnSpeeds.averageRadS)}
+            unit="rad/s"
+            unitVariant="footnote"
+          />
         )}
-        <Stat label="Best run" value={formatInteger(bestRun?.count ?? null)} unit="in a row" />
+        <Stat
+          label="Best run"
+          value={formatInteger(bestRun?.count ?? null)}
+          unit="in a row"
+          unitVariant="footnote"
+        />
       </View>
       {turnSpeeds ? (
         <PronationChart pronation={pronation} pauses={pauses} durationS={durationS} />

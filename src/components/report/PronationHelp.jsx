@@ -10,11 +10,11 @@ import IconButton from '../common/IconButton';
 const TOPICS = [
   {
     title: 'The turn',
-    text: 'Pronation is your forearm rolling inwards just before you hit, so the racket goes from edge-on to square. It powers a clear or a smash.',
+    text: 'Your forearm rolls inwards just before the hit, turning the racket from edge-on to square. It powers clears and smashes.',
   },
   {
     title: `The ${PRONATION_THRESHOLD_RAD_S} rad/s line`,
-    text: 'Rad/s measures how fast your forearm rolls. The line is about a quarter turn in a sixth of a second.',
+    text: 'Rad/s is how fast it rolls. The line is about a quarter turn in a sixth of a second.',
   },
   {
     title: 'The two rates',

@@ -57,7 +57,7 @@ const SyncBanners = ({
           tone="info"
           icon="watch-import"
           title="Waiting for watch data"
-          message="A session arrives here when you end it."
+          message="It arrives when you end a session."
         />
       )}
     </>

@@ -17,13 +17,18 @@ const describeDays = (days) => {
   return `Swings per day: ${descriptions.join(', ') || 'no sessions this week'}`;
 };
 
-const WeekBars = ({ days, todayIndex }) => {
+const DayBar = ({ height }) => {
   const styles = useStyles(createSessionsStyles);
   const progress = useEntranceProgress();
   const entranceStyle = useAnimatedStyle(() => ({
     transformOrigin: 'bottom',
     transform: [{ scaleY: progress.get() }],
   }));
+  return <Animated.View style={[styles.weekBar, { height }, entranceStyle]} />;
+};
+
+const WeekBars = ({ days, todayIndex }) => {
+  const styles = useStyles(createSessionsStyles);
 
   const maxSwingCount = Math.max(1, ...days.map((day) => day.swingCount));
   const calculateHeight = (swingCount) =>
@@ -34,9 +39,7 @@ const WeekBars = ({ days, todayIndex }) => {
       {days.map(({ sessionCount, swingCount }, index) => (
         <View key={WEEKDAY_NAMES[index]} style={styles.weekDay}>
           {sessionCount > 0 ? (
-            <Animated.View
-              style={[styles.weekBar, { height: calculateHeight(swingCount) }, entranceStyle]}
-            />
+            <DayBar height={calculateHeight(swingCount)} />
           ) : (
             <View style={styles.restDayBar} />
           )}
