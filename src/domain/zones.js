@@ -22,25 +22,30 @@ export const calculateZoneRanges = (maxHeartRateBpm) => {
   }));
 };
 
-const calculatePausedSeconds = (startT, endT, pauses) => {
+/** Sums the overlap of an interval with the pauses from `firstIndex` on. */
+const calculatePausedSeconds = (startT, endT, pauses, firstIndex) => {
   let pausedSeconds = 0;
-  for (const pause of pauses) {
-    if (pause.startT < endT && pause.endT > startT) {
-      pausedSeconds += Math.min(endT, pause.endT) - Math.max(startT, pause.startT);
-    }
+  for (let index = firstIndex; index < pauses.length && pauses[index].startT < endT; index += 1) {
+    pausedSeconds += Math.min(endT, pauses[index].endT) - Math.max(startT, pauses[index].startT);
   }
   return pausedSeconds;
 };
 
-/** Each sample holds until the next one. Pauses and gaps belong to no zone. */
+/**
+ * Each sample holds until the next one. Pauses and gaps belong to no zone.
+ * `hr` and `pauses` are in time order.
+ */
 export const calculateZoneSeconds = ({ hr, pauses = [], zoneRanges }) => {
   const zoneSeconds = zoneRanges.map(() => 0);
+  let pauseIndex = 0;
   for (let index = 1; index < hr.length; index += 1) {
     const { t: startT, bpm } = hr[index - 1];
     const endT = hr[index].t;
     if (endT - startT > MAX_HEART_RATE_INTERVAL_S) continue;
+    while (pauseIndex < pauses.length && pauses[pauseIndex].endT <= startT) pauseIndex += 1;
     const zoneIndex = zoneRanges.findLastIndex((range) => bpm >= range.minBpm);
-    zoneSeconds[zoneIndex] += endT - startT - calculatePausedSeconds(startT, endT, pauses);
+    zoneSeconds[zoneIndex] +=
+      endT - startT - calculatePausedSeconds(startT, endT, pauses, pauseIndex);
   }
   return zoneSeconds.map(Math.round);
 };
