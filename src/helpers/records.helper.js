@@ -18,7 +18,7 @@ const RECORD_FORMATS = {
   },
   longestSession: {
     icon: 'timer-outline',
-    hint: 'Your longest time on court will appear here.',
+    hint: 'Your longest session will appear here.',
     getQuantity: getDurationQuantity,
     formatMargin: formatDuration,
   },

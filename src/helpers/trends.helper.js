@@ -27,7 +27,7 @@ export const describeChange = (metric, weeks, index) => {
   const isCurrentWeek = index === weeks.length - 1;
   const value = weeks[index][metric.field];
   if (value === null) {
-    return `${getMissingText(metric, weeks[index])} ${isCurrentWeek ? 'yet' : 'that week'}`;
+    return `${getMissingText(metric, weeks[index])} ${isCurrentWeek ? 'this week' : 'that week'}`;
   }
   if (index === 0) return 'First week shown';
 

@@ -36,8 +36,8 @@ const ShareCardScreen = ({ navigation, route }) => {
         <View style={styles.banner}>
           <Banner
             icon="alert-outline"
-            title="The chart could not be loaded"
-            message="You can still share the totals."
+            title="Chart not loaded"
+            message="You can still share."
             action={{ label: 'Retry', onPress: reload }}
           />
         </View>

@@ -6,6 +6,7 @@ import TabScreen from '../components/common/TabScreen';
 import TrendCard from '../components/trends/TrendCard';
 import { TREND_METRICS } from '../constants/trends.constants';
 import { calculateWeeklyTrends, TREND_WEEK_COUNT } from '../domain/trends';
+import { formatWeekName } from '../helpers/trends.helper';
 import useSessions from '../hooks/useSessions';
 import useToday from '../hooks/useToday';
 
@@ -44,8 +45,8 @@ const TrendsScreen = () => {
     <TabScreen
       title="Trends"
       accessory={
-        <AppText variant="caption" color="textMuted">
-          Last {TREND_WEEK_COUNT} weeks
+        <AppText variant="captionStrong" color="textMuted">
+          {formatWeekName(weeks, selectedIndex)}
         </AppText>
       }
     >

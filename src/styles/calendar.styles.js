@@ -1,8 +1,9 @@
 export const createCalendarStyles = ({ tw }) => ({
   todayButton: tw`-my-1 min-h-touch min-w-touch justify-center px-1`,
 
-  streaks: tw`flex-row flex-wrap gap-3`,
-  streak: tw`grow flex-row items-center gap-2 px-3 py-3`,
+  streaks: tw`flex-row gap-3`,
+  streak: tw`flex-1 py-3`,
+  streakIcon: tw`absolute right-3 top-4`,
 
   monthCard: tw`gap-0 px-1 py-3`,
   monthHeader: tw`mb-2 flex-row items-center px-1`,

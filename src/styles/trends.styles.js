@@ -1,10 +1,8 @@
 export const PLOT_HEIGHT = 96;
 
 export const createTrendsStyles = ({ tw }) => ({
-  card: tw`gap-2 pb-3`,
-  header: tw`flex-row flex-wrap items-start justify-between gap-x-2`,
-  titles: tw`shrink grow basis-36 gap-0.5`,
-  headline: tw`items-end`,
+  card: tw`gap-2 py-3`,
+  header: tw`flex-row flex-wrap items-center justify-between gap-x-2`,
 
   chart: tw`-mx-2`,
   plot: { height: PLOT_HEIGHT },

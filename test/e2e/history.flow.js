@@ -14,7 +14,7 @@ test('tapping a week selects it on every trend chart', async ({ page }) => {
 
   await getSwingsChart(page).click({ position: { x: 10, y: 50 } });
 
-  await expect(page.getByText('Week of 16 Nov', { exact: true })).toHaveCount(4);
+  await expect(page.getByLabel(/^Week of 16 Nov: /)).toHaveCount(4);
 });
 
 test('dragging across a trend chart moves the selected week', async ({ page }) => {

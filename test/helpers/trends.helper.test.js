@@ -19,7 +19,7 @@ describe('describeChange', () => {
     ['avgSpeedKmh', [65.6, 66.4], 'Same as last week'],
     ['avgSpeedKmh', [66.4, 66.6], '1 km/h faster than last week'],
     ['swingCount', [null, 100], 'No sessions last week'],
-    ['swingCount', [100, null], 'No sessions yet'],
+    ['swingCount', [100, null], 'No sessions this week'],
   ])('describes %s of %j as "%s"', (field, values, expectedText) => {
     expect(describeChange(getMetric(field), buildWeeks(field, values), 1)).toBe(expectedText);
   });

@@ -97,7 +97,7 @@ describe('the cards', () => {
     const { keyValueStore } = await openReport({ payload });
     keyValueStore.failWhen(({ keys }) => keys.includes(getDetailKey(payload.session.id)));
     await pressButton('Share card');
-    expect(screen.getByText('The chart could not be loaded')).toBeOnTheScreen();
+    expect(screen.getByText('Chart not loaded')).toBeOnTheScreen();
     expect(getCard('Poster')).toHaveAccessibleName(/Swings: 15/);
 
     keyValueStore.clearFailures();

@@ -10,7 +10,9 @@ const StreakCard = ({ label, dayCount, icon, iconColor }) => {
   const styles = useStyles(createCalendarStyles);
   return (
     <Card style={styles.streak}>
-      <Icon name={icon} color={dayCount > 0 ? iconColor : 'textMuted'} />
+      <View style={styles.streakIcon}>
+        <Icon name={icon} color={dayCount > 0 ? iconColor : 'textMuted'} />
+      </View>
       <Stat label={label} value={formatInteger(dayCount)} unit={pluralizeNoun(dayCount, 'day')} />
     </Card>
   );

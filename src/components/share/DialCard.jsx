@@ -13,8 +13,8 @@ import CardSparkline from './CardSparkline';
 import CardStatRow from './CardStatRow';
 import CardText from './CardText';
 
-const DIAL_SIZE = 380;
-const TICK_RADII = { innerRadius: 148, outerRadius: 184 };
+const DIAL_SIZE = 364;
+const TICK_RADII = { innerRadius: 144, outerRadius: 176 };
 const TICK_WIDTH = 8;
 const SECONDS_PER_HOUR = 3600;
 

@@ -1,10 +1,5 @@
 import { View } from 'react-native';
-import {
-  describeChange,
-  describeWeek,
-  formatTrendValue,
-  formatWeekName,
-} from '../../helpers/trends.helper';
+import { describeChange, describeWeek, formatTrendValue } from '../../helpers/trends.helper';
 import useStyles from '../../hooks/useStyles';
 import { createTrendsStyles } from '../../styles/trends.styles';
 import AppText from '../common/AppText';
@@ -30,29 +25,22 @@ const TrendCard = ({ metric, weeks, selectedIndex, onSelectWeek }) => {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
+      <View>
+        <View style={styles.header}>
           <AppText role="heading" variant="heading">
             {metric.title}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {describeChange(metric, weeks, selectedIndex)}
-          </AppText>
+          <View accessible aria-label={describeWeek(metric, weeks, selectedIndex)}>
+            <Quantity
+              value={formatTrendValue(metric, value)}
+              unit={metric.unit}
+              color={value === null ? 'textMuted' : metric.color}
+            />
+          </View>
         </View>
-        <View
-          accessible
-          aria-label={describeWeek(metric, weeks, selectedIndex)}
-          style={styles.headline}
-        >
-          <Quantity
-            value={formatTrendValue(metric, value)}
-            unit={metric.unit}
-            color={value === null ? 'textMuted' : metric.color}
-          />
-          <AppText variant="footnote" color="textMuted">
-            {formatWeekName(weeks, selectedIndex)}
-          </AppText>
-        </View>
+        <AppText variant="caption" color="textMuted">
+          {describeChange(metric, weeks, selectedIndex)}
+        </AppText>
       </View>
       <TrendChart
         metric={metric}
