@@ -1,8 +1,7 @@
 import { PAYLOAD_VERSION } from './core.constants.js';
+import { roundToTenth } from './detection/rounding.js';
 import { calculateAverageHeartRate, findMaxHeartRate } from './heartRate.js';
 import { calculateCalories, getActiveSeconds, isPronationOk } from './session.js';
-
-const roundToTenth = (value) => Math.round(value * 10) / 10;
 
 const calculateAverageSpeed = (swings) => {
   if (swings.length === 0) return null;
