@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { createRandom } from './random';
+import { createRandom } from '../random/createRandom';
 import { calculateDurationS, createSamplePayload } from './samplePayload';
 
 const DEFAULT_SESSION_COUNT = 27;

@@ -1,4 +1,4 @@
-import { createRandom } from './random';
+import { createRandom } from '../random/createRandom';
 import { generateHeartRate, isWithinRanges } from './sampleHeartRate';
 import { generateSwings } from './sampleSwings';
 

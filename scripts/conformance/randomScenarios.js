@@ -1,4 +1,4 @@
-import { createRandom } from './random.js';
+import { createRandom } from '../../dev/random/createRandom.js';
 import { playRandomRally } from './randomMotion.js';
 import { SimulatedWatch } from './simulatedWatch.js';
 

@@ -11,6 +11,7 @@ export const createRandom = (seed) => {
     drawUniform,
     drawInteger: (min, max) => Math.floor(drawUniform(min, max + 1)),
     drawBoolean: (probability) => drawUniform() < probability,
+    drawItem: (items) => items[Math.floor(drawUniform(0, items.length))],
     /** Triangular: most values are near `centre`, and none is further than `spread`. */
     drawNear: (centre, spread) => centre + spread * (drawUniform() - drawUniform()),
   };
