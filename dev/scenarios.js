@@ -26,6 +26,8 @@ const SAMPLE_PROFILE = {
   hasCompletedFirstRun: true,
 };
 
+const TEN_WEEKS_MS = 70 * 24 * 60 * 60 * 1000;
+
 const createHistoryPayloads = (nowMs) => createSampleHistory({ nowMs }).reverse();
 
 const configureImportFailure = (nowMs) => {
@@ -55,6 +57,10 @@ const SCENARIOS = {
   history: (nowMs) => ({ payloads: createHistoryPayloads(nowMs) }),
   firstRun: () => ({ profile: null }),
   empty: () => ({}),
+  inactive: (nowMs) => ({
+    entries: createStoredHistory({ nowMs: nowMs - TEN_WEEKS_MS, sessionCount: 5 }),
+  }),
+  loading: () => ({ isLoadPending: true }),
   notPaired: () => ({ pairingStatus: 'notPaired' }),
   appNotInstalled: () => ({ pairingStatus: 'appNotInstalled' }),
   denied: (nowMs) => ({ payloads: createHistoryPayloads(nowMs), permission: 'denied' }),
@@ -94,6 +100,7 @@ const createStore = ({
   if (areSummariesUnreadable) {
     keyValueStore.failWhen(({ keys }) => keys.some((key) => key.startsWith(SUMMARY_KEY_PREFIX)));
   }
+  if (isLoadPending) keyValueStore.getAllKeys = () => new Promise(() => {});
   if (isStorageFull) keyValueStore.failWrites();
   return keyValueStore;
 };
