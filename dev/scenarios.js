@@ -94,6 +94,7 @@ const createStore = ({
   entries,
   areSummariesUnreadable,
   isStorageFull,
+  isLoadPending,
 }) => {
   const keyValueStore = createFakeKeyValueStore(entries);
   if (profile) keyValueStore.entries.set(PROFILE_KEY, JSON.stringify(profile));
