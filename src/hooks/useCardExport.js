@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CARD_IMAGE_SIZE_PX } from '../theme/cardThemes';
+import useOpenSystemSettings from './useOpenSystemSettings';
 import useServices from './useServices';
 import useToast from './useToast';
 
@@ -11,8 +12,9 @@ const FAILURE_MESSAGES = {
 
 /** Exports the view in `cardRef`. `pendingAction` is "share" or "save" while one runs, else null. */
 const useCardExport = (cardRef) => {
-  const { cardExporter, systemSettings, logger } = useServices();
+  const { cardExporter, logger } = useServices();
   const { showToast } = useToast();
+  const openSystemSettings = useOpenSystemSettings();
   const [pendingAction, setPendingAction] = useState(null);
 
   const reportFailure = (step, error) => {
@@ -52,7 +54,7 @@ const useCardExport = (cardRef) => {
       if ((await cardExporter.requestSavePermission()) !== 'granted') {
         showToast('Allow Featherturn to add photos to save this card.', {
           label: 'Settings',
-          onPress: () => systemSettings.open(),
+          onPress: openSystemSettings,
         });
         return;
       }

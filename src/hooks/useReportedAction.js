@@ -15,7 +15,7 @@ const useReportedAction = (action, failureMessage = DEFAULT_FAILURE_MESSAGE) => 
       await action(...args);
       return true;
     } catch (error) {
-      logger.logError('A settings action failed', error);
+      logger.logError(`An action failed and showed "${failureMessage}"`, error);
       showToast(failureMessage);
       return false;
     }
