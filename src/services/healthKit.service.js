@@ -66,11 +66,15 @@ const writeWorkout = async (session, hrSamples) => {
       ? [{ quantityType: ENERGY_TYPE, quantity: calories, unit: 'kcal', startDate, endDate }]
       : [];
 
+  // After a pause the workout ends before the session does. HealthKit does not document whether
+  // a later sample can be attached, and a refusal would fail every retry.
+  const workoutSamples = hrSamples.filter(({ t }) => t <= session.activeSeconds);
+
   // The workout and its samples are saved in two steps, so an earlier attempt may have left either.
   await deleteSessionObjects(session.id);
   await saveWorkoutSample(
     WorkoutActivityType.badminton,
-    [...energyQuantities, ...createHeartRateQuantities(session, hrSamples)],
+    [...energyQuantities, ...createHeartRateQuantities(session, workoutSamples)],
     startDate,
     endDate,
     { energyBurned: calories },

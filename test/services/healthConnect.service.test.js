@@ -127,6 +127,14 @@ describe('writeWorkout', () => {
     ]);
   });
 
+  it('keeps heart rate after the end of the workout inside a record of its own', async () => {
+    await store.writeWorkout(session, [{ t: 2400, bpm: 140 }]);
+
+    expect(listInsertedBatches()[0]).toMatchObject([
+      { startTime: '2027-01-10T09:40:00.000Z', endTime: '2027-01-10T09:40:01.000Z' },
+    ]);
+  });
+
   it('reuses each client record id when it retries a half-finished write', async () => {
     nativeModule.insertRecords
       .mockResolvedValueOnce([])

@@ -99,6 +99,16 @@ describe('writeWorkout', () => {
     ]);
   });
 
+  it('attaches no sample that lies after the end of the workout', async () => {
+    await store.writeWorkout({ ...session, calories: 0 }, [
+      { t: 1800, bpm: 140 },
+      { t: 1801, bpm: 150 },
+      { t: 2400, bpm: 160 },
+    ]);
+
+    expect(getSavedQuantities()).toMatchObject([{ quantity: 140 }]);
+  });
+
   it('first deletes whatever an earlier attempt saved for this session', async () => {
     await store.writeWorkout(session, []);
 
