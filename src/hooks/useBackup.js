@@ -19,7 +19,7 @@ const ACKNOWLEDGE_ACTION = { label: 'OK' };
 const useBackup = () => {
   const { backupFiles, logger } = useServices();
   const { readAllSessions, restoreSessions } = useSessions();
-  const { status: profileStatus, profile, updateProfile } = useProfile();
+  const { status: profileStatus, profile, restoreProfile } = useProfile();
   const { status: remindersStatus, reminders, replaceReminders } = useReminders();
   const { showToast } = useToast();
   const [isBusy, setIsBusy] = useState(false);
@@ -56,7 +56,7 @@ const useBackup = () => {
 
   const runImport = async () => {
     try {
-      const options = { backupFiles, restoreSessions, updateProfile, replaceReminders };
+      const options = { backupFiles, restoreSessions, restoreProfile, replaceReminders };
       const result = await importBackup(options);
       if (result) showToast(describeImportResult(result));
     } catch (error) {

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import ProfileContext from '../context/Profile.context';
 import { DEFAULT_PROFILE } from '../domain/profile';
+import useForegroundEffect from '../hooks/useForegroundEffect';
 import useServices from '../hooks/useServices';
 import useWatchSettingsSync from '../hooks/useWatchSettingsSync';
 import { createProfileActions } from '../workflows/profileActions';
@@ -14,6 +15,11 @@ const ProfileProvider = ({ children }) => {
   useEffect(() => {
     actions.reload();
   }, [actions]);
+
+  // A transfer can launch the app in the background while its storage is still locked.
+  useForegroundEffect(() => {
+    if (state.status === 'error') actions.reload();
+  });
 
   useWatchSettingsSync(contextValue);
 

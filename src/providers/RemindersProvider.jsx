@@ -3,15 +3,14 @@ import RemindersContext from '../context/Reminders.context';
 import { DEFAULT_REMINDERS } from '../domain/reminders';
 import useForegroundEffect from '../hooks/useForegroundEffect';
 import useServices from '../hooks/useServices';
+import { mergeReducer } from '../reducers/merge.reducer';
 import { createReminderActions } from '../workflows/reminderActions';
 
 const INITIAL_STATE = { status: 'loading', reminders: DEFAULT_REMINDERS, permission: null };
 
-const mergeState = (state, changes) => ({ ...state, ...changes });
-
 const RemindersProvider = ({ children }) => {
   const services = useServices();
-  const [state, updateState] = useReducer(mergeState, INITIAL_STATE);
+  const [state, updateState] = useReducer(mergeReducer, INITIAL_STATE);
   const actions = useMemo(() => createReminderActions(services, updateState), [services]);
   const contextValue = useMemo(() => ({ ...state, ...actions }), [state, actions]);
 

@@ -16,17 +16,24 @@ const sortNewestFirst = (sessions) =>
     .sort((a, b) => b.startMs - a.startMs || (a.session.id < b.session.id ? -1 : 1))
     .map(({ session }) => session);
 
+const indexById = (sessions) => new Map(sessions.map((session) => [session.id, session]));
+
 const excludeId = (ids, sessionId) => ids.filter((id) => id !== sessionId);
 
 /** Only the note and the health status of a stored summary ever change. */
-const reuseUnchanged = (loadedSessions, currentSessions) => {
-  const currentById = new Map(currentSessions.map((session) => [session.id, session]));
+const reuseUnchangedSessions = (loadedSessions, currentSessions) => {
+  const currentById = indexById(currentSessions);
   return loadedSessions.map((loaded) => {
     const current = currentById.get(loaded.id);
     const isUnchanged =
       current?.note === loaded.note && current.healthSynced === loaded.healthSynced;
     return isUnchanged ? current : loaded;
   });
+};
+
+const replaceSessions = (sessions, updatedSessions) => {
+  const updatedById = indexById(updatedSessions);
+  return sessions.map((session) => updatedById.get(session.id) ?? session);
 };
 
 const insertSession = (sessions, session) =>
@@ -50,7 +57,7 @@ export const sessionsReducer = (state, action) => {
       return {
         ...state,
         status: 'ready',
-        sessions: sortNewestFirst(reuseUnchanged(action.sessions, state.sessions)),
+        sessions: sortNewestFirst(reuseUnchangedSessions(action.sessions, state.sessions)),
         unreadableIds: action.unreadableIds,
         hasImportFailed: action.hasImportFailed,
         hasReceivedSession: action.hasReceivedSession,
@@ -63,13 +70,8 @@ export const sessionsReducer = (state, action) => {
       return finishImport(state, action);
     case 'IMPORT_FAILURE_DISMISSED':
       return { ...state, hasImportFailed: false };
-    case 'SESSION_UPDATED':
-      return {
-        ...state,
-        sessions: state.sessions.map((session) =>
-          session.id === action.session.id ? action.session : session,
-        ),
-      };
+    case 'SESSIONS_UPDATED':
+      return { ...state, sessions: replaceSessions(state.sessions, action.sessions) };
     case 'SESSION_DELETED':
       return { ...state, sessions: state.sessions.filter(({ id }) => id !== action.sessionId) };
     default:

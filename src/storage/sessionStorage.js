@@ -58,10 +58,38 @@ export const createSessionStorage = ({ keyValueStore, logger }) => {
     return { entries, unreadableCount: unreadableIds.length };
   };
 
+  /** Resolves to null if the session was deleted. */
+  const readSummary = async (sessionId) => {
+    const text = await keyValueStore.getItem(getSummaryKey(sessionId));
+    return text === TOMBSTONE ? null : parseSummary(text);
+  };
+
+  /**
+   * Resolves to `{ session, hrSamples }`, or to null if the session was deleted. A missing or
+   * damaged detail record gives no samples, since no retry would recover them.
+   */
+  const readWorkout = async (sessionId) => {
+    const session = await readSummary(sessionId);
+    if (session === null) return null;
+    const detail = parseOrNull(decodeDetail, await keyValueStore.getItem(getDetailKey(sessionId)));
+    if (detail === null) logger.logError(`Session ${sessionId} has no valid detail record`);
+    return { session, hrSamples: detail?.hr ?? [] };
+  };
+
+  const writeSummary = (session) =>
+    keyValueStore.setItem(getSummaryKey(session.id), JSON.stringify(session));
+
   /** The summary is the commit marker, so it is written last. */
   const writeSession = async (session, detailText) => {
     if (detailText !== null) await keyValueStore.setItem(getDetailKey(session.id), detailText);
-    await keyValueStore.setItem(getSummaryKey(session.id), JSON.stringify(session));
+    await writeSummary(session);
+  };
+
+  /** Replaces a missing or damaged detail record, and keeps a valid one. */
+  const repairDetail = async (sessionId, detailText) => {
+    const storedText = await keyValueStore.getItem(getDetailKey(sessionId));
+    if (storedText === detailText || parseOrNull(parseDetailRecord, storedText)) return;
+    await keyValueStore.setItem(getDetailKey(sessionId), detailText);
   };
 
   /** Resolves to the stored summary, or to null if the session was deleted. */
@@ -69,42 +97,37 @@ export const createSessionStorage = ({ keyValueStore, logger }) => {
     const text = await keyValueStore.getItem(getSummaryKey(session.id));
     if (text === TOMBSTONE) return null;
     const storedSession = parseOrNull(parseSummary, text);
-    if (storedSession) return storedSession;
-    await writeSession(session, detailText);
-    return session;
+    if (storedSession) await repairDetail(session.id, detailText);
+    else await writeSession(session, detailText);
+    return storedSession ?? session;
   };
 
-  /** Unlike `addSession`, replaces a tombstone and repairs a damaged detail record. */
-  const restoreSession = async (session, detailText) => {
-    const text = await keyValueStore.getItem(getSummaryKey(session.id));
-    if (!parseOrNull(parseSummary, text)) {
-      await writeSession(session, detailText);
-      return true;
-    }
-    if (detailText === null) return false;
-    const storedText = await keyValueStore.getItem(getDetailKey(session.id));
-    if (storedText !== detailText && !parseOrNull(parseDetailRecord, storedText)) {
-      await keyValueStore.setItem(getDetailKey(session.id), detailText);
-    }
-    return false;
-  };
-
-  /** Resolves to the number of sessions that were not stored before. */
+  /** Unlike `addSession`, replaces a tombstone. Resolves to the number of sessions added. */
   const restoreSessions = async (entries) => {
     let addedCount = 0;
     for (const { session, detail } of entries) {
-      if (await restoreSession(session, detail)) addedCount += 1;
+      const text = await keyValueStore.getItem(getSummaryKey(session.id));
+      if (!parseOrNull(parseSummary, text)) {
+        await writeSession(session, detail);
+        addedCount += 1;
+      } else if (detail !== null) {
+        await repairDetail(session.id, detail);
+      }
     }
     return addedCount;
   };
 
-  /** Resolves to the changed summary, or to null if the session was deleted. */
-  const updateSummary = async (sessionId, changes) => {
-    const text = await keyValueStore.getItem(getSummaryKey(sessionId));
-    if (text === TOMBSTONE) return null;
-    const session = { ...parseSummary(text), ...changes };
-    await keyValueStore.setItem(getSummaryKey(sessionId), JSON.stringify(session));
-    return session;
+  /** Resolves to the changed summaries, without those of deleted sessions. */
+  const updateSummaries = async (sessionIds, changes) => {
+    const sessions = [];
+    for (const sessionId of sessionIds) {
+      const storedSession = await readSummary(sessionId);
+      if (storedSession === null) continue;
+      const session = { ...storedSession, ...changes };
+      await writeSummary(session);
+      sessions.push(session);
+    }
+    return sessions;
   };
 
   const deleteSession = async (sessionId) => {
@@ -124,9 +147,10 @@ export const createSessionStorage = ({ keyValueStore, logger }) => {
     loadSummaries,
     loadDetail: async (sessionId) => decodeDetail(await readDetailText(sessionId)),
     readAllSessions,
+    readWorkout,
     addSession,
     restoreSessions,
-    updateSummary,
+    updateSummaries,
     deleteSession,
     deleteAllSessions,
     saveImportFailure: () => keyValueStore.setItem(IMPORT_FAILURE_KEY, 'true'),

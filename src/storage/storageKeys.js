@@ -1,4 +1,4 @@
-export const STORAGE_KEY_PREFIX = 'featherturn:v1:';
+const STORAGE_KEY_PREFIX = 'featherturn:v1:';
 
 export const PROFILE_KEY = `${STORAGE_KEY_PREFIX}profile`;
 export const REMINDERS_KEY = `${STORAGE_KEY_PREFIX}reminders`;

@@ -17,7 +17,7 @@ export const exportBackup = async ({ backupFiles, readAllSessions, profile, remi
 export const importBackup = async ({
   backupFiles,
   restoreSessions,
-  updateProfile,
+  restoreProfile,
   replaceReminders,
 }) => {
   const file = await backupFiles.pickFile(MAX_BACKUP_BYTES);
@@ -28,7 +28,7 @@ export const importBackup = async ({
 
   const { sessions, profile, reminders } = parseBackup(file.text);
   const addedCount = await restoreSessions(sessions);
-  if (profile) await updateProfile(profile);
+  if (profile) await restoreProfile(profile);
   if (reminders) await replaceReminders(reminders);
   return { sessionCount: sessions.length, addedCount };
 };

@@ -1,11 +1,14 @@
-import pLimit from 'p-limit';
 import { DEFAULT_PROFILE } from '../domain/profile';
-import { deleteProfile, loadProfile, saveProfileChanges } from '../storage/profileStorage';
+import {
+  deleteProfile,
+  loadProfile,
+  saveProfileChanges,
+  saveRestoredProfile,
+} from '../storage/profileStorage';
+import { serializeOperations } from './serializeOperations';
 
 /** Returns the operations on the profile. They run one at a time and report to `setState`. */
 export const createProfileActions = ({ keyValueStore, logger }, setState) => {
-  const limit = pLimit(1);
-
   const reload = async () => {
     try {
       setState({ status: 'ready', profile: await loadProfile(keyValueStore) });
@@ -19,14 +22,14 @@ export const createProfileActions = ({ keyValueStore, logger }, setState) => {
     setState({ status: 'ready', profile: await saveProfileChanges(keyValueStore, changes) });
   };
 
+  const restoreProfile = async (fields) => {
+    setState({ status: 'ready', profile: await saveRestoredProfile(keyValueStore, fields) });
+  };
+
   const resetProfile = async () => {
     await deleteProfile(keyValueStore);
     setState({ status: 'ready', profile: DEFAULT_PROFILE });
   };
 
-  return {
-    reload: () => limit(reload),
-    updateProfile: (changes) => limit(updateProfile, changes),
-    resetProfile: () => limit(resetProfile),
-  };
+  return serializeOperations({ reload, updateProfile, restoreProfile, resetProfile });
 };

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import {
   DEFAULT_REMINDERS,
   editReminder,
@@ -7,6 +6,7 @@ import {
 } from '../domain/reminders';
 import { deleteReminders, loadReminders, saveReminders } from '../storage/remindersStorage';
 import { rescheduleReminders } from './rescheduleReminders';
+import { serializeOperations } from './serializeOperations';
 
 const haveSameNotificationIds = (first, second) =>
   first.every((reminder, index) => reminder.notificationId === second[index].notificationId);
@@ -16,8 +16,6 @@ const haveSameNotificationIds = (first, second) =>
  * and pass the changed fields of the state to `updateState`.
  */
 export const createReminderActions = ({ keyValueStore, notifications, logger }, updateState) => {
-  const limit = pLimit(1);
-
   const readPermission = async () => {
     const permission = await notifications.getPermission();
     updateState({ permission });
@@ -86,11 +84,11 @@ export const createReminderActions = ({ keyValueStore, notifications, logger }, 
     await synchronizeNotifications(DEFAULT_REMINDERS);
   };
 
-  return {
-    reload: () => limit(reload),
-    requestPermission: () => limit(requestPermission),
-    updateReminder: (weekday, changes) => limit(updateReminder, weekday, changes),
-    replaceReminders: (reminders) => limit(replaceReminders, reminders),
-    resetReminders: () => limit(resetReminders),
-  };
+  return serializeOperations({
+    reload,
+    requestPermission,
+    updateReminder,
+    replaceReminders,
+    resetReminders,
+  });
 };

@@ -1,8 +1,8 @@
-import pLimit from 'p-limit';
 import { noteSchema } from '../domain/payload';
 import { parseValue } from '../domain/validation';
 import { createSessionStorage } from '../storage/sessionStorage';
 import { importSession } from './importSession';
+import { serializeOperations } from './serializeOperations';
 
 /**
  * Returns the `actions` on sessions, which report to the sessions reducer through `dispatch`, and
@@ -12,13 +12,6 @@ export const createSessionController = (services, dispatch) => {
   const { watchLink, backupFiles, logger } = services;
   const sessionStorage = createSessionStorage(services);
   let unsubscribeFromPayloads = null;
-
-  // Operations read before they write, so they run one at a time, in the order of the calls.
-  const limit = pLimit(1);
-  const serialize =
-    (operation) =>
-    (...parameters) =>
-      limit(operation, ...parameters);
 
   const loadSessions = async () => {
     try {
@@ -35,32 +28,20 @@ export const createSessionController = (services, dispatch) => {
     dispatch({ type: 'IMPORT_FINISHED', sessionId, ...result });
   };
 
-  /** A new subscription delivers the inbox again, which retries each payload that was not saved. */
-  const reload = () => {
-    const loading = limit(loadSessions);
-    unsubscribeFromPayloads?.();
-    unsubscribeFromPayloads = watchLink.onPayload(serialize(importPayload));
-    return loading;
-  };
-
   const removeExportedFiles = () =>
     backupFiles
       .removeExportedFiles()
       .catch((error) => logger.logError('Removing exported backup files failed', error));
 
-  const startSync = () => {
-    reload();
-    removeExportedFiles();
-    return () => unsubscribeFromPayloads();
-  };
-
-  const updateSummary = async (sessionId, changes) => {
-    const session = await sessionStorage.updateSummary(sessionId, changes);
-    if (session) dispatch({ type: 'SESSION_UPDATED', session });
+  const updateSummaries = async (sessionIds, changes) => {
+    const sessions = await sessionStorage.updateSummaries(sessionIds, changes);
+    if (sessions.length > 0) dispatch({ type: 'SESSIONS_UPDATED', sessions });
   };
 
   const updateNote = (sessionId, note) =>
-    updateSummary(sessionId, { note: parseValue(noteSchema, note, 'note') });
+    updateSummaries([sessionId], { note: parseValue(noteSchema, note, 'note') });
+
+  const markHealthSynced = (sessionIds) => updateSummaries(sessionIds, { healthSynced: true });
 
   const deleteSession = async (sessionId) => {
     await sessionStorage.deleteSession(sessionId);
@@ -83,18 +64,33 @@ export const createSessionController = (services, dispatch) => {
   const restoreSessions = (entries) =>
     sessionStorage.restoreSessions(entries).finally(loadSessions);
 
-  return {
-    startSync,
-    actions: {
-      reload,
-      loadDetail: sessionStorage.loadDetail,
-      dismissImportFailure: serialize(dismissImportFailure),
-      updateNote: serialize(updateNote),
-      markHealthSynced: serialize((sessionId) => updateSummary(sessionId, { healthSynced: true })),
-      deleteSession: serialize(deleteSession),
-      deleteAllSessions: serialize(deleteAllSessions),
-      readAllSessions: serialize(sessionStorage.readAllSessions),
-      restoreSessions: serialize(restoreSessions),
-    },
+  // Operations read before they write, so no two may interleave.
+  const { enqueueLoad, enqueueImport, ...actions } = serializeOperations({
+    enqueueLoad: loadSessions,
+    enqueueImport: importPayload,
+    readAllSessions: sessionStorage.readAllSessions,
+    readWorkout: sessionStorage.readWorkout,
+    dismissImportFailure,
+    updateNote,
+    markHealthSynced,
+    deleteSession,
+    deleteAllSessions,
+    restoreSessions,
+  });
+
+  /** A new subscription delivers the inbox again, which retries each payload that was not saved. */
+  const reload = () => {
+    const loadPromise = enqueueLoad();
+    unsubscribeFromPayloads?.();
+    unsubscribeFromPayloads = watchLink.onPayload(enqueueImport);
+    return loadPromise;
   };
+
+  const startSync = () => {
+    reload();
+    removeExportedFiles();
+    return () => unsubscribeFromPayloads();
+  };
+
+  return { startSync, actions: { ...actions, reload, loadDetail: sessionStorage.loadDetail } };
 };

@@ -84,6 +84,22 @@ describe('Import backup', () => {
     });
   });
 
+  it('replaces a damaged profile and stays past first run', async () => {
+    const keyValueStore = createFakeKeyValueStore({ [PROFILE_KEY]: '{' });
+    const services = await openSettings({
+      pickedText: BACKUP_TEXT,
+      profile: null,
+      services: { keyValueStore },
+    });
+    await pressImport();
+
+    expect(screen.getByText('Backup imported: 2 sessions added.')).toBeOnTheScreen();
+    expect(readStoredValue(services, PROFILE_KEY)).toMatchObject({
+      ...backupV1.profile,
+      hasCompletedFirstRun: true,
+    });
+  });
+
   it('writes only the unsynced session to the health store, once, when imported twice', async () => {
     const profile = { healthSyncEnabled: true };
     const { healthStore } = await openSettings({ pickedText: BACKUP_TEXT, profile });

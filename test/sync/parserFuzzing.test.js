@@ -110,7 +110,7 @@ describe('a mutated backup', () => {
         const saveSettings = jest.fn();
         app.backupFiles.pickedText = mutateJson(text, mutation);
         const [result] = await Promise.allSettled([
-          importBackup({ ...app, updateProfile: saveSettings, replaceReminders: saveSettings }),
+          importBackup({ ...app, restoreProfile: saveSettings, replaceReminders: saveSettings }),
         ]);
 
         if (result.status === 'fulfilled') {

@@ -33,7 +33,7 @@ const exportFrom = async (app) => {
 
 const exportText = async (entries = ENTRIES) => (await exportFrom(await launchPhone(entries))).text;
 
-const settings = { updateProfile: jest.fn(), replaceReminders: jest.fn() };
+const settings = { restoreProfile: jest.fn(), replaceReminders: jest.fn() };
 
 const importInto = (app, text) => {
   app.backupFiles.pickedText = text;
@@ -101,7 +101,7 @@ describe('importBackup', () => {
   it('restores the settings that are not tied to one phone', async () => {
     await importInto(await launchPhone(), await exportText());
 
-    expect(settings.updateProfile.mock.calls).toEqual([
+    expect(settings.restoreProfile.mock.calls).toEqual([
       [{ birthYear: 1990, maxHrOverride: null, handedness: 'left' }],
     ]);
     expect(settings.replaceReminders.mock.calls).toEqual([
@@ -114,7 +114,7 @@ describe('importBackup', () => {
     const app = await launchPhone();
     await importInto(app, text);
     await app.updateNote(firstId, 'Singles');
-    await app.markHealthSynced(firstId);
+    await app.markHealthSynced([firstId]);
 
     expect(await importInto(app, text)).toEqual({ sessionCount: 2, addedCount: 0 });
     expect(app.state.sessions).toEqual([
@@ -178,7 +178,7 @@ describe('importBackup', () => {
 
     await expect(importInto(app, alterText(await exportText()))).rejects.toMatchObject({ reason });
     expect(getEntries(app)).toEqual({});
-    expect(settings.updateProfile).not.toHaveBeenCalled();
+    expect(settings.restoreProfile).not.toHaveBeenCalled();
     expect(settings.replaceReminders).not.toHaveBeenCalled();
   });
 

@@ -72,10 +72,19 @@ describe('loading sessions', () => {
   });
 });
 
+describe('receiving a stored session again', () => {
+  it('repairs its damaged detail record before the watch drops its copy', async () => {
+    const app = await launchWithSessions((store) => store.entries.set(getDetailKey(olderId), '{'));
+    await app.sendPayload(older);
+
+    expect((await app.loadDetail(olderId)).swings).toHaveLength(15);
+  });
+});
+
 describe('changing a session', () => {
   it('keeps both of two simultaneous changes', async () => {
     const app = await launchWithSessions();
-    await Promise.all([app.updateNote(newerId, 'Doubles'), app.markHealthSynced(newerId)]);
+    await Promise.all([app.updateNote(newerId, 'Doubles'), app.markHealthSynced([newerId])]);
 
     const [summary] = (await restart(app)).state.sessions;
     expect(summary).toMatchObject({ note: 'Doubles', healthSynced: true });
@@ -98,7 +107,7 @@ describe('changing a session', () => {
 
   it('does not bring back a session that was deleted meanwhile', async () => {
     const app = await launchWithSessions();
-    await Promise.all([app.deleteSession(newerId), app.markHealthSynced(newerId)]);
+    await Promise.all([app.deleteSession(newerId), app.markHealthSynced([newerId])]);
 
     expect((await restart(app)).listSessionIds()).toEqual([olderId]);
   });

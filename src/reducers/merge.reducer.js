@@ -1,0 +1,1 @@
+export const mergeReducer = (state, changes) => ({ ...state, ...changes });
