@@ -1,5 +1,6 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import AppErrorBoundary from './src/components/AppErrorBoundary';
+import DialogHost from './src/components/common/DialogHost';
 import PrivacyLinkDialog from './src/components/settings/PrivacyLinkDialog';
 import ServicesContext from './src/context/Services.context';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -20,8 +21,10 @@ const App = ({ services }) => (
               <SessionsProvider>
                 <HealthSyncProvider>
                   <RemindersProvider>
-                    <RootNavigator />
-                    <PrivacyLinkDialog />
+                    <DialogHost>
+                      <RootNavigator />
+                      <PrivacyLinkDialog />
+                    </DialogHost>
                   </RemindersProvider>
                 </HealthSyncProvider>
               </SessionsProvider>

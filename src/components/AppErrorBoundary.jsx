@@ -1,6 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { ErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import useServices from '../hooks/useServices';
 import useStyles from '../hooks/useStyles';
 import { createCommonStyles } from '../styles/common.styles';
@@ -16,13 +16,13 @@ const AppErrorBoundary = ({ children }) => {
   };
 
   const renderFallback = ({ resetErrorBoundary }) => (
-    <View style={styles.screen}>
+    <ScrollView style={styles.screen} contentContainerStyle={styles.screenContent}>
       <ErrorState
         title="Something went wrong"
         message="Your sessions are still on this phone."
         onRetry={resetErrorBoundary}
       />
-    </View>
+    </ScrollView>
   );
 
   return (

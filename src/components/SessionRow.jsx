@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getSessionDay } from '../domain/localDay';
 import { calculatePronationPercent } from '../domain/rates';
 import {
@@ -14,21 +14,27 @@ import {
 } from '../helpers/format.helper';
 import useStyles from '../hooks/useStyles';
 import { createSessionRowStyles } from '../styles/sessionRow.styles';
+import { isCompactLayout } from '../theme/breakpoints';
 import AppText from './common/AppText';
 import Chip from './common/Chip';
 import ProgressRing from './common/ProgressRing';
 import Quantity from './common/Quantity';
 import Touchable from './common/Touchable';
 
-const QUANTITY_VARIANTS = { variant: 'numeralSmall', unitVariant: 'footnote' };
+const RING_PROPS = { regular: { size: 54, strokeWidth: 5 }, compact: { size: 44, strokeWidth: 4 } };
 
 const SessionRow = ({ session, today, hasRecord, ...touchableProps }) => {
   const styles = useStyles(createSessionRowStyles);
+  const isCompact = isCompactLayout(useWindowDimensions());
 
   const { swingCount, activeSeconds } = session;
   const dayText = formatRelativeDay(getSessionDay(session), today);
   const timeText = formatSessionTime(session);
   const pronationPercent = calculatePronationPercent(session);
+  const quantityProps = {
+    variant: isCompact ? 'numeralTiny' : 'numeralSmall',
+    unitVariant: 'footnote',
+  };
   const labelParts = [
     `${dayText} ${timeText}`,
     formatCount(swingCount, 'swing'),
@@ -41,10 +47,13 @@ const SessionRow = ({ session, today, hasRecord, ...touchableProps }) => {
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      style={styles.row}
+      style={[styles.row, isCompact && styles.compactRow]}
       {...touchableProps}
     >
-      <ProgressRing percent={pronationPercent} size={54} strokeWidth={5}>
+      <ProgressRing
+        percent={pronationPercent}
+        {...(isCompact ? RING_PROPS.compact : RING_PROPS.regular)}
+      >
         <AppText variant="numeralTiny" allowFontScaling={false}>
           {formatPercent(pronationPercent)}
         </AppText>
@@ -57,17 +66,21 @@ const SessionRow = ({ session, today, hasRecord, ...touchableProps }) => {
               {timeText}
             </AppText>
           </View>
-          {hasRecord && <Chip icon="trophy" label="Record" />}
+          {hasRecord && <Chip icon="trophy" label={isCompact ? null : 'Record'} />}
         </View>
         <View style={styles.quantities}>
           <Quantity
-            {...QUANTITY_VARIANTS}
+            {...quantityProps}
             value={formatInteger(swingCount)}
             unit={pluralizeNoun(swingCount, 'swing')}
           />
-          <Quantity {...QUANTITY_VARIANTS} {...getDurationQuantity(activeSeconds)} />
+          <Quantity {...quantityProps} {...getDurationQuantity(activeSeconds)} />
           {swingCount > 0 && (
-            <Quantity {...QUANTITY_VARIANTS} value={formatMaxSpeed(session)} unit="km/h max" />
+            <Quantity
+              {...quantityProps}
+              value={formatMaxSpeed(session)}
+              unit={isCompact ? 'km/h' : 'km/h max'}
+            />
           )}
         </View>
       </View>

@@ -1,17 +1,16 @@
 import { useEffect } from 'react';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
-const ENTRANCE_DURATION_MS = 700;
+const TIMING_CONFIG = { duration: 700, easing: Easing.out(Easing.cubic) };
 
-/** Returns a shared value that runs from 0 to 1 on mount. With reduced motion it jumps to 1. */
+/** Returns a shared value that runs from 0 to 1 on mount. With reduced motion it starts at 1. */
 const useEntranceProgress = (isAnimated = true) => {
-  const progress = useSharedValue(isAnimated ? 0 : 1);
+  const shouldAnimate = !useReducedMotion() && isAnimated;
+  const progress = useSharedValue(shouldAnimate ? 0 : 1);
 
   useEffect(() => {
-    progress.set(
-      withTiming(1, { duration: ENTRANCE_DURATION_MS, easing: Easing.out(Easing.cubic) }),
-    );
-  }, [progress]);
+    if (shouldAnimate) progress.set(withTiming(1, TIMING_CONFIG));
+  }, [progress, shouldAnimate]);
 
   return progress;
 };

@@ -49,7 +49,7 @@ const FloatingTabBar = ({ state, navigation }) => {
               onPress={() => handleTabPress(route, isSelected)}
             >
               <Icon name={TAB_ICONS[route.name]} color={color} />
-              <AppText variant="footnoteStrong" color={color} allowFontScaling={false}>
+              <AppText variant="tabLabel" color={color} allowFontScaling={false}>
                 {route.name}
               </AppText>
             </Touchable>

@@ -6,10 +6,16 @@ import SessionsScreen from '../screens/SessionsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TrendsScreen from '../screens/TrendsScreen';
 import FloatingTabBar from './FloatingTabBar';
+import TabBarFade from './TabBarFade';
 
 const Tab = createBottomTabNavigator();
 
-const renderTabBar = (tabBarProps) => <FloatingTabBar {...tabBarProps} />;
+const renderTabBar = (tabBarProps) => (
+  <>
+    <TabBarFade />
+    <FloatingTabBar {...tabBarProps} />
+  </>
+);
 
 const TabNavigator = () => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

@@ -3,7 +3,7 @@ import DaySessions from '../components/calendar/DaySessions';
 import MonthCard from '../components/calendar/MonthCard';
 import StreakCards from '../components/calendar/StreakCards';
 import TodayButton from '../components/calendar/TodayButton';
-import SessionsLoadState from '../components/common/SessionsLoadState';
+import SessionsLoadScreen from '../components/common/SessionsLoadScreen';
 import TabScreen from '../components/common/TabScreen';
 import { ROUTES } from '../constants/navigation.constants';
 import { calculateStreaks } from '../domain/streaks';
@@ -23,11 +23,7 @@ const CalendarScreen = ({ navigation }) => {
   const handleOpenSession = (sessionId) => navigation.navigate(ROUTES.REPORT, { sessionId });
 
   if (status !== 'ready') {
-    return (
-      <TabScreen title="Calendar">
-        <SessionsLoadState status={status} onRetry={reload} />
-      </TabScreen>
-    );
+    return <SessionsLoadScreen title="Calendar" status={status} onRetry={reload} />;
   }
 
   return (

@@ -1,13 +1,18 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import HandednessStep from '../components/firstRun/HandednessStep';
+import HealthStep from '../components/firstRun/HealthStep';
+import NotificationsStep from '../components/firstRun/NotificationsStep';
+import PronationStep from '../components/firstRun/PronationStep';
 import StepHeader from '../components/firstRun/StepHeader';
-import { FIRST_RUN_STEPS } from '../components/firstRun/steps';
+import TapStep from '../components/firstRun/TapStep';
 import useProfile from '../hooks/useProfile';
 import useReportedAction from '../hooks/useReportedAction';
 import useStyles from '../hooks/useStyles';
 import { createFirstRunStyles } from '../styles/firstRun.styles';
 
+const STEPS = [PronationStep, TapStep, HandednessStep, HealthStep, NotificationsStep];
 const MIN_BOTTOM_PADDING = 16;
 
 const FirstRunScreen = () => {
@@ -27,8 +32,8 @@ const FirstRunScreen = () => {
     return () => subscription.remove();
   }, [stepIndex]);
 
-  const Step = FIRST_RUN_STEPS[stepIndex];
-  const isLastStep = stepIndex === FIRST_RUN_STEPS.length - 1;
+  const Step = STEPS[stepIndex];
+  const isLastStep = stepIndex === STEPS.length - 1;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING),
@@ -38,7 +43,7 @@ const FirstRunScreen = () => {
     <View style={[styles.screen, safeAreaPadding]}>
       <StepHeader
         stepIndex={stepIndex}
-        stepCount={FIRST_RUN_STEPS.length}
+        stepCount={STEPS.length}
         onBack={() => setStepIndex(stepIndex - 1)}
       />
       <Step onNext={isLastStep ? completeFirstRun : () => setStepIndex(stepIndex + 1)} />

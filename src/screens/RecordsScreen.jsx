@@ -1,5 +1,5 @@
 import AppText from '../components/common/AppText';
-import SessionsLoadState from '../components/common/SessionsLoadState';
+import SessionsLoadScreen from '../components/common/SessionsLoadScreen';
 import TabScreen from '../components/common/TabScreen';
 import RecordCard from '../components/records/RecordCard';
 import { ROUTES } from '../constants/navigation.constants';
@@ -18,11 +18,7 @@ const RecordsScreen = ({ navigation }) => {
   const handleOpenSession = (sessionId) => navigation.navigate(ROUTES.REPORT, { sessionId });
 
   if (status !== 'ready') {
-    return (
-      <TabScreen title="Records">
-        <SessionsLoadState status={status} onRetry={reload} />
-      </TabScreen>
-    );
+    return <SessionsLoadScreen title="Records" status={status} onRetry={reload} />;
   }
 
   return (

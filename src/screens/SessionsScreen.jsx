@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import EmptyState from '../components/common/EmptyState';
-import SessionsLoadState from '../components/common/SessionsLoadState';
+import SessionsLoadScreen from '../components/common/SessionsLoadScreen';
 import TabScreen from '../components/common/TabScreen';
 import DeleteSessionDialog from '../components/sessions/DeleteSessionDialog';
 import SessionList from '../components/sessions/SessionList';
@@ -30,11 +30,7 @@ const SessionsScreen = ({ navigation }) => {
   );
 
   if (status !== 'ready') {
-    return (
-      <TabScreen title="Sessions">
-        <SessionsLoadState status={status} onRetry={reload} />
-      </TabScreen>
-    );
+    return <SessionsLoadScreen title="Sessions" status={status} onRetry={reload} />;
   }
 
   const banners = (

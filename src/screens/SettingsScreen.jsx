@@ -1,22 +1,22 @@
 import { KeyboardAvoidingView, Platform } from 'react-native';
+import Banner from '../components/common/Banner';
 import Card from '../components/common/Card';
 import TabScreen from '../components/common/TabScreen';
 import DataCard from '../components/settings/DataCard';
 import HealthSyncCard from '../components/settings/HealthSyncCard';
-import Notice from '../components/settings/Notice';
 import PrivacyPoints from '../components/settings/PrivacyPoints';
+import RacketHandCard from '../components/settings/RacketHandCard';
 import RemindersCard from '../components/settings/RemindersCard';
-import SwingCard from '../components/settings/SwingCard';
 import WatchCard from '../components/settings/WatchCard';
 import ZonesCard from '../components/settings/ZonesCard';
 import { convertDayToDate } from '../domain/localDay';
 import useBackup from '../hooks/useBackup';
 import useDeleteAllData from '../hooks/useDeleteAllData';
 import useHealthSync from '../hooks/useHealthSync';
+import useOpenSystemSettings from '../hooks/useOpenSystemSettings';
 import useProfile from '../hooks/useProfile';
 import useReminders from '../hooks/useReminders';
 import useReportedAction from '../hooks/useReportedAction';
-import useServices from '../hooks/useServices';
 import useStyles from '../hooks/useStyles';
 import useToast from '../hooks/useToast';
 import useToday from '../hooks/useToday';
@@ -25,7 +25,6 @@ import { createSettingsStyles } from '../styles/settings.styles';
 
 const SettingsScreen = () => {
   const styles = useStyles(createSettingsStyles);
-  const { systemSettings } = useServices();
   const { showToast } = useToast();
   const { status, profile, updateProfile, reload: reloadProfile } = useProfile();
   const reminderState = useReminders();
@@ -40,10 +39,7 @@ const SettingsScreen = () => {
   const handleProfileChange = useReportedAction(updateProfile);
   const handleHealthSyncChange = useReportedAction(healthSync.setEnabled);
   const handleRequestPermission = useReportedAction(reminderState.requestPermission);
-  const handleOpenSystemSettings = useReportedAction(
-    () => systemSettings.open(),
-    'Settings could not be opened.',
-  );
+  const handleOpenSystemSettings = useOpenSystemSettings();
   const handleReminderChange = useReportedAction(async (weekday, changes) => {
     const isAllowed = await reminderState.updateReminder(weekday, changes);
     if (!isAllowed) showToast('Reminders need permission to send notifications.');
@@ -58,7 +54,7 @@ const SettingsScreen = () => {
     >
       <TabScreen title="Settings">
         {!isProfileReady && (
-          <Notice
+          <Banner
             title="Your profile could not be loaded"
             message="Health sync, racket hand and zones are unavailable until it loads. Nothing has been changed or deleted."
             action={{ label: 'Reload profile', onPress: reloadProfile }}
@@ -87,7 +83,7 @@ const SettingsScreen = () => {
               onChange={handleHealthSyncChange}
               onRetry={healthSync.retryWrites}
             />
-            <SwingCard
+            <RacketHandCard
               handedness={profile.handedness}
               onChangeHandedness={(handedness) => handleProfileChange({ handedness })}
             />

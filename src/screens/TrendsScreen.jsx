@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
-import SessionsLoadState from '../components/common/SessionsLoadState';
+import SessionsLoadScreen from '../components/common/SessionsLoadScreen';
 import TabScreen from '../components/common/TabScreen';
 import TrendCard from '../components/trends/TrendCard';
 import { TREND_METRICS } from '../constants/trends.constants';
@@ -18,11 +18,7 @@ const TrendsScreen = () => {
   const weeks = useMemo(() => calculateWeeklyTrends(sessions, today), [sessions, today]);
 
   if (status !== 'ready') {
-    return (
-      <TabScreen title="Trends">
-        <SessionsLoadState status={status} onRetry={reload} />
-      </TabScreen>
-    );
+    return <SessionsLoadScreen title="Trends" status={status} onRetry={reload} />;
   }
 
   if (weeks.every((week) => week.sessionCount === 0)) {

@@ -1,11 +1,12 @@
 export const createCalendarStyles = ({ tw }) => ({
   todayButton: tw`-my-1 min-h-touch min-w-touch justify-center px-1`,
 
-  streaks: tw`flex-row gap-3`,
-  streak: tw`flex-1 py-3`,
+  streaks: tw`flex-row flex-wrap gap-3`,
+  streak: tw`min-w-32 grow py-3`,
   streakIcon: tw`absolute right-3 top-4`,
 
   monthCard: tw`gap-0 px-1 py-3`,
+  fullWidthMonthCard: tw`-mx-4`,
   monthHeader: tw`mb-2 flex-row items-center px-1`,
   monthTitles: tw`flex-1`,
   centeredText: tw`text-center`,

@@ -1,5 +1,4 @@
 export const createFirstRunStyles = ({ tw }) => ({
-  fill: tw`flex-1`,
   screen: tw`flex-1 bg-background`,
 
   header: tw`min-h-12 flex-row items-center justify-between px-2`,
@@ -9,11 +8,10 @@ export const createFirstRunStyles = ({ tw }) => ({
   currentProgressDot: tw`w-6 bg-accent`,
 
   content: tw`grow gap-4 px-4 pb-4`,
-  picture: tw`min-h-32 grow p-0`,
+  illustrationCard: tw`min-h-32 grow p-0`,
   artwork: tw`absolute inset-0`,
   text: tw`gap-2 px-1`,
-  note: tw`flex-row gap-2 px-1`,
   actions: tw`flex-row flex-wrap gap-2 px-4 pt-2`,
-  primaryAction: tw`grow-2 basis-32`,
-  secondaryAction: tw`grow basis-28 px-3`,
+  primaryAction: tw`grow-2`,
+  secondaryAction: tw`grow px-4`,
 });

@@ -1,8 +1,7 @@
 import { CARD_SIZE } from '../theme/cardThemes';
 
 export const createShareScreenStyles = ({ tw }) => ({
-  banner: tw`px-4 pb-2`,
-  chooser: tw`flex-1 justify-center gap-1 pb-1`,
+  chooser: tw`-mx-4 grow basis-72 justify-center gap-1`,
   pager: tw`flex-1 justify-center overflow-hidden`,
   pages: tw`flex-row`,
   preview: tw`items-center justify-center overflow-hidden rounded-hero`,
@@ -11,8 +10,8 @@ export const createShareScreenStyles = ({ tw }) => ({
   indicator: tw`min-h-12 min-w-18 items-center justify-center gap-1.5 px-2`,
   indicatorMark: tw`h-1.5 w-1.5 rounded-full bg-textMuted`,
   selectedIndicatorMark: tw`w-6 bg-accent`,
-  actions: tw`flex-row gap-3 px-4`,
-  action: tw`flex-1 px-3`,
+  actions: tw`flex-row flex-wrap gap-3`,
+  action: tw`min-w-32 grow px-3`,
 });
 
 export const createCardPartStyles = ({ tw }) => ({

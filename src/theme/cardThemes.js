@@ -1,5 +1,5 @@
 import { heroTheme } from './themes';
-import { fontFamilies } from './typography';
+import { createDisplayStyle, fontFamilies } from './typography';
 
 /**
  * A card is laid out at this size in points on every phone, and its preview is scaled to fit.
@@ -40,12 +40,6 @@ export const courtLeadTheme = createCardTheme({
   warning: courtCardTheme.colors.background,
 });
 
-const createNumeralStyle = (fontSize) => ({
-  fontFamily: fontFamilies.display,
-  fontSize,
-  lineHeight: Math.round(fontSize * 1.2),
-});
-
 export const cardTypography = {
   label: {
     fontFamily: fontFamilies.semiBold,
@@ -56,11 +50,11 @@ export const cardTypography = {
   },
   caption: { fontFamily: fontFamilies.medium, fontSize: 21, lineHeight: 28 },
   note: { fontFamily: fontFamilies.medium, fontSize: 18, lineHeight: 24 },
-  brand: { ...createNumeralStyle(27), letterSpacing: 1.5, textTransform: 'uppercase' },
-  title: { ...createNumeralStyle(42), letterSpacing: 1.5, textTransform: 'uppercase' },
-  numeral: createNumeralStyle(50),
-  numeralLarge: createNumeralStyle(76),
-  numeralHero: createNumeralStyle(124),
-  numeralPosterLong: createNumeralStyle(164),
-  numeralPoster: createNumeralStyle(216),
+  brand: { ...createDisplayStyle(27), letterSpacing: 1.5, textTransform: 'uppercase' },
+  title: { ...createDisplayStyle(42), letterSpacing: 1.5, textTransform: 'uppercase' },
+  numeral: createDisplayStyle(50),
+  numeralLarge: createDisplayStyle(76),
+  numeralHero: createDisplayStyle(124),
+  numeralPosterLong: createDisplayStyle(164),
+  numeralPoster: createDisplayStyle(216),
 };

@@ -26,9 +26,9 @@ export const createPaperTheme = (colors, isDark) => {
       onSurfaceVariant: colors.textMuted,
       outline: colors.textMuted,
       outlineVariant: colors.border,
-      inverseSurface: colors.heroStart,
-      inverseOnSurface: colors.white,
-      inversePrimary: colors.lime,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.background,
+      inversePrimary: isDark ? colors.heroStart : colors.lime,
       backdrop: colors.backdrop,
       elevation: {
         ...baseTheme.colors.elevation,

@@ -8,7 +8,7 @@ import Touchable from '../common/Touchable';
 
 const MAX_DOT_COUNT = 3;
 /** Seven columns share the width, so a date scales only as far as its tile allows. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_DATE_FONT_SCALE = 1.3;
 
 /** `joinsPrevious` and `joinsNext` draw the band that links consecutive training days. */
 const DayCell = ({ cell, today, isSelected, joinsPrevious, joinsNext, onSelect }) => {
@@ -43,7 +43,7 @@ const DayCell = ({ cell, today, isSelected, joinsPrevious, joinsNext, onSelect }
         <AppText
           variant={hasSessions || isSelected ? 'bodyStrong' : 'body'}
           color={isSelected ? 'onButton' : unselectedColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}
         >
           {dayOfMonth}
         </AppText>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { convertDayToDate } from '../../domain/localDay';
 import { formatCount, formatDuration } from '../../helpers/format.helper';
 import useStyles from '../../hooks/useStyles';
@@ -8,6 +8,9 @@ import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import MonthGrid from './MonthGrid';
 
+/** Below this window width, seven touch targets fit only if the card spans the screen. */
+const MIN_INSET_CARD_WINDOW_WIDTH = 348;
+
 const describeTotals = ({ sessionCount, activeSeconds }) =>
   sessionCount > 0
     ? `${formatCount(sessionCount, 'session')} · ${formatDuration(activeSeconds)}`
@@ -15,8 +18,9 @@ const describeTotals = ({ sessionCount, activeSeconds }) =>
 
 const MonthCard = ({ month, hasNextMonth, onPreviousMonth, onNextMonth, ...gridProps }) => {
   const styles = useStyles(createCalendarStyles);
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_CARD_WINDOW_WIDTH;
   return (
-    <Card style={styles.monthCard}>
+    <Card style={[styles.monthCard, isFullWidth && styles.fullWidthMonthCard]}>
       <View style={styles.monthHeader}>
         <IconButton icon="chevron-left" label="Previous month" onPress={onPreviousMonth} />
         <View aria-live="polite" style={styles.monthTitles}>

@@ -3,41 +3,54 @@ import useStyles from '../../hooks/useStyles';
 import useTheme from '../../hooks/useTheme';
 import { createCommonStyles } from '../../styles/common.styles';
 import AppText from './AppText';
+import CaptionedText from './CaptionedText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
 const TONE_COLORS = {
-  info: { background: 'surfaceRaised', icon: 'accent' },
-  warning: { background: 'warningSurface', icon: 'warning' },
-  error: { background: 'destructiveSurface', icon: 'destructive' },
+  info: { background: 'surfaceRaised', content: 'accent' },
+  warning: { background: 'warningSurface', content: 'warning' },
+  error: { background: 'destructiveSurface', content: 'destructive' },
 };
 
-/** `action` is `{ label, onPress }`. */
-const Banner = ({ tone = 'warning', icon, title, message, action, onDismiss }) => {
+/** `action` is `{ label, onPress }`. It sits below the text, which keeps the full width. */
+const Banner = ({
+  tone = 'warning',
+  icon = 'alert-circle-outline',
+  title,
+  message,
+  action,
+  onDismiss,
+}) => {
   const styles = useStyles(createCommonStyles);
   const { colors } = useTheme();
-  const toneColors = TONE_COLORS[tone];
+  const { background, content } = TONE_COLORS[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[toneColors.background] }]}>
-      <Icon name={icon} color={toneColors.icon} />
-      <View accessible role="alert" aria-live="polite" style={styles.fill}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {message && (
-          <AppText variant="caption" color="textMuted">
-            {message}
-          </AppText>
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <View style={styles.bannerRow}>
+        <View accessible role="alert" aria-live="polite" style={styles.bannerMessage}>
+          <Icon name={icon} size={22} color={content} />
+          <CaptionedText title={title} caption={message} />
+        </View>
+        {onDismiss && (
+          <View style={styles.bannerDismissal}>
+            <IconButton
+              icon="close"
+              label="Dismiss"
+              size={20}
+              color="textMuted"
+              onPress={onDismiss}
+            />
+          </View>
         )}
       </View>
       {action && (
-        <Touchable style={styles.bannerAction} onPress={action.onPress}>
-          <AppText variant="bodyStrong" color={toneColors.icon}>
+        <Touchable aria-label={action.label} style={styles.bannerAction} onPress={action.onPress}>
+          <AppText variant="bodyStrong" color={content}>
             {action.label}
           </AppText>
         </Touchable>
-      )}
-      {onDismiss && (
-        <IconButton icon="close" label="Dismiss" size={20} color="textMuted" onPress={onDismiss} />
       )}
     </View>
   );

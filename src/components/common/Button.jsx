@@ -10,7 +10,6 @@ const VARIANT_COLORS = {
   primary: { background: 'button', content: 'onButton' },
   secondary: { background: 'surfaceRaised', content: 'text' },
   destructive: { background: 'destructive', content: 'onButton' },
-  text: { content: 'textMuted' },
   destructiveText: { content: 'destructive' },
 };
 
@@ -28,7 +27,7 @@ const Button = ({ label, icon, variant = 'primary', isBusy = false, disabled, st
     >
       {isBusy && <ActivityIndicator color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
-      <AppText variant="heading" color={content} style={[styles.shrinking, styles.centeredText]}>
+      <AppText variant="heading" color={content} style={[styles.shrinkable, styles.centeredText]}>
         {label}
       </AppText>
     </Touchable>

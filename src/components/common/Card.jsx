@@ -9,7 +9,7 @@ const Card = ({ title, accessory, style, children, ...viewProps }) => {
     <View style={[styles.card, style]} {...viewProps}>
       {title && (
         <View style={styles.cardHeader}>
-          <AppText role="heading" variant="heading" style={styles.shrinking}>
+          <AppText role="heading" variant="heading" style={styles.shrinkable}>
             {title}
           </AppText>
           {accessory}

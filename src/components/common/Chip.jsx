@@ -9,9 +9,11 @@ const Chip = ({ label, icon }) => {
   return (
     <View style={styles.chip}>
       {icon && <Icon name={icon} size={14} color="warning" />}
-      <AppText variant="footnoteStrong" color="warning" style={styles.shrinking}>
-        {label}
-      </AppText>
+      {label && (
+        <AppText variant="footnoteStrong" color="warning" style={styles.shrinkable}>
+          {label}
+        </AppText>
+      )}
     </View>
   );
 };

@@ -9,7 +9,7 @@ const COURT_PATH =
   'M0 0H61V134H0Z M4.6 0V134 M56.4 0V134 M0 7.6H61 M0 126.4H61 M0 47.2H61 M0 86.8H61 M30.5 0V47.2 M30.5 86.8V134';
 
 /** Fills its parent with a faint, tilted court at the right edge. */
-const CourtLines = ({ color = 'white', opacity = 0.09 }) => {
+const CourtLines = () => {
   const styles = useStyles(createCommonStyles);
   const { colors } = useTheme();
   return (
@@ -19,8 +19,8 @@ const CourtLines = ({ color = 'white', opacity = 0.09 }) => {
           d={COURT_PATH}
           transform="translate(82 -32) rotate(18)"
           fill="none"
-          stroke={colors[color]}
-          strokeOpacity={opacity}
+          stroke={colors.white}
+          strokeOpacity={0.09}
           strokeWidth={0.5}
         />
       </Svg>

@@ -10,8 +10,8 @@ import Shuttlecock from './Shuttlecock';
 
 const DOTTED_ARC_PATH = 'M-65 38A75 75 0 1 1 38 65';
 
-/** Shows a shuttlecock unless `icon` names another picture. `action` is Button props. */
-const EmptyState = ({ icon, title, message, action }) => {
+/** Shows a shuttlecock unless `icon` names an icon to show instead. `action` is Button props. */
+const EmptyState = ({ icon, color = 'accent', title, message, action }) => {
   const styles = useStyles(createCommonStyles);
   const { colors } = useTheme();
   return (
@@ -21,14 +21,14 @@ const EmptyState = ({ icon, title, message, action }) => {
           <Path
             d={DOTTED_ARC_PATH}
             fill="none"
-            stroke={colors.accent}
+            stroke={colors[color]}
             strokeWidth={3}
             strokeLinecap="round"
             strokeDasharray="1 9"
           />
           {!icon && <Shuttlecock transform="rotate(35)" />}
         </Svg>
-        {icon && <Icon name={icon} size={56} />}
+        {icon && <Icon name={icon} size={56} color={color} />}
       </View>
       <AppText role="heading" variant="subtitle" style={styles.stateText}>
         {title}

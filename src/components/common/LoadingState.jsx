@@ -3,7 +3,7 @@ import useStyles from '../../hooks/useStyles';
 import useTheme from '../../hooks/useTheme';
 import { createCommonStyles } from '../../styles/common.styles';
 
-const LoadingState = ({ label = 'Loading' }) => {
+const LoadingState = ({ label }) => {
   const styles = useStyles(createCommonStyles);
   const { colors } = useTheme();
   return (

@@ -9,14 +9,7 @@ import { createCommonStyles } from '../../styles/common.styles';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** `percent` null draws only the track. `children` are centred inside the ring. */
-const ProgressRing = ({
-  percent,
-  size,
-  strokeWidth,
-  color = 'accent',
-  isAnimated = false,
-  children,
-}) => {
+const ProgressRing = ({ percent, size, strokeWidth, isAnimated = false, children }) => {
   const styles = useStyles(createCommonStyles);
   const { colors } = useTheme();
   const progress = useEntranceProgress(isAnimated);
@@ -38,7 +31,7 @@ const ProgressRing = ({
           <AnimatedCircle
             {...circleProps}
             animatedProps={animatedProps}
-            stroke={colors[color]}
+            stroke={colors.accent}
             strokeLinecap="round"
             strokeDasharray={[circumference, circumference]}
             transform={`rotate(-90 ${center} ${center})`}

@@ -27,7 +27,7 @@ const StepLayout = ({ illustration, title, message, action, skipAction, children
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <HeroCard style={styles.picture}>
+        <HeroCard style={styles.illustrationCard}>
           <Animated.View style={[styles.artwork, entranceStyle]}>{illustration}</Animated.View>
         </HeroCard>
         <View style={styles.text}>

@@ -25,7 +25,7 @@ const selectPauseLabelXs = (pauseBands, labelWidth) =>
 /** `plot` is the plot area's `{ left, top, width, height }` within the chart. */
 const ChartLabels = ({ geometry: { valueTicks, timeTicks, pauseBands }, plot }) => {
   const styles = useStyles(createSessionChartStyles);
-  const centerAt = (x, style) => [style, { left: plot.left + x - style.width / 2 }];
+  const buildCenteredStyle = (x, style) => [style, { left: plot.left + x - style.width / 2 }];
   return (
     <>
       {valueTicks.map(({ value, y, isThreshold }) => (
@@ -42,13 +42,17 @@ const ChartLabels = ({ geometry: { valueTicks, timeTicks, pauseBands }, plot }) 
         <AppText
           key={`time-${t}`}
           {...LABEL_PROPS}
-          style={centerAt(Math.min(x, plot.width - MIN_LABEL_INSET), styles.timeLabel)}
+          style={buildCenteredStyle(Math.min(x, plot.width - MIN_LABEL_INSET), styles.timeLabel)}
         >
           {formatTimeTick(t)}
         </AppText>
       ))}
       {selectPauseLabelXs(pauseBands, styles.pauseLabel.width).map((x) => (
-        <AppText key={`pause-${x}`} {...LABEL_PROPS} style={centerAt(x, styles.pauseLabel)}>
+        <AppText
+          key={`pause-${x}`}
+          {...LABEL_PROPS}
+          style={buildCenteredStyle(x, styles.pauseLabel)}
+        >
           Pause
         </AppText>
       ))}

@@ -1,9 +1,11 @@
-import { useCallback, useId } from 'react';
-import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { useCallback } from 'react';
+import { Path } from 'react-native-svg';
 import { buildHeartRateGeometry, findNearestSample } from '../../charts/heartRateGeometry';
 import { ZONES } from '../../constants/labels.constants';
+import { findZoneIndex } from '../../domain/zones';
 import { formatDuration } from '../../helpers/format.helper';
 import useTheme from '../../hooks/useTheme';
+import GradientArea from '../common/GradientArea';
 import SessionChart from './SessionChart';
 
 const CHART_HEIGHT = 180;
@@ -15,11 +17,10 @@ const describeChart = ({ hr, durationS }) =>
 const describeEffort = ({ t, bpm }, { pauses, zones }) =>
   pauses.some(({ startT, endT }) => t >= startT && t < endT)
     ? 'Paused'
-    : ZONES[zones.findLastIndex((zone) => bpm >= zone.minBpm)].label;
+    : ZONES[findZoneIndex(zones, bpm)].label;
 
 const HeartRateChart = ({ report }) => {
   const { colors } = useTheme();
-  const gradientId = useId();
   const { hr, pauses, durationS } = report;
   const buildGeometry = useCallback(
     (size) => buildHeartRateGeometry({ hr, pauses, durationS, ...size }),
@@ -39,13 +40,7 @@ const HeartRateChart = ({ report }) => {
 
   const renderPlot = ({ areaPath, linePath }) => (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.heartRate} stopOpacity={0.3} />
-          <Stop offset="1" stopColor={colors.heartRate} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={areaPath} fill={`url(#${gradientId})`} />
+      <GradientArea path={areaPath} color={colors.heartRate} />
       <Path
         d={linePath}
         fill="none"

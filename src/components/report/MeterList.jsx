@@ -1,13 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import useEntranceProgress from '../../hooks/useEntranceProgress';
 import useStyles from '../../hooks/useStyles';
 import useTheme from '../../hooks/useTheme';
 import { createReportStyles } from '../../styles/report.styles';
+import { isCompactLayout } from '../../theme/breakpoints';
 import AppText from '../common/AppText';
 
-/** Draws a bar for each `{ label, detail, fraction, color, valueText, spokenText }`. */
-const MeterList = ({ meters }) => {
+const MeterBar = ({ fraction, color, style }) => {
   const styles = useStyles(createReportStyles);
   const { colors } = useTheme();
   const progress = useEntranceProgress();
@@ -15,31 +15,43 @@ const MeterList = ({ meters }) => {
     transformOrigin: 'left',
     transform: [{ scaleX: progress.get() }],
   }));
+  const fillStyle = { width: `${100 * fraction}%`, backgroundColor: colors[color] };
+  return (
+    <View style={[styles.meterTrack, style]}>
+      {fraction > 0 && <Animated.View style={[styles.meterFill, fillStyle, entranceStyle]} />}
+    </View>
+  );
+};
+
+/** Draws a bar for each `{ label, detail, fraction, color, valueText, spokenText }`. */
+const MeterList = ({ meters }) => {
+  const styles = useStyles(createReportStyles);
+  const isCompact = isCompactLayout(useWindowDimensions());
 
   return (
     <View style={styles.meters}>
       {meters.map(({ label, detail, fraction, color, valueText, spokenText }) => (
         <View key={label} accessible aria-label={spokenText} style={styles.meter}>
-          <View style={styles.meterLabel}>
+          <View
+            style={[
+              styles.meterLabel,
+              isCompact ? styles.compactMeterLabel : styles.regularMeterLabel,
+            ]}
+          >
             <AppText variant="captionStrong">{label}</AppText>
             <AppText variant="footnote" color="textMuted">
               {detail}
             </AppText>
           </View>
-          <View style={styles.meterTrack}>
-            {fraction > 0 && (
-              <Animated.View
-                style={[
-                  styles.meterFill,
-                  { width: `${100 * fraction}%`, backgroundColor: colors[color] },
-                  entranceStyle,
-                ]}
-              />
-            )}
-          </View>
+          {!isCompact && (
+            <MeterBar fraction={fraction} color={color} style={styles.regularMeterTrack} />
+          )}
           <AppText variant="numeralTiny" style={styles.meterValue}>
             {valueText}
           </AppText>
+          {isCompact && (
+            <MeterBar fraction={fraction} color={color} style={styles.compactMeterTrack} />
+          )}
         </View>
       ))}
     </View>

@@ -1,13 +1,14 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { MAX_NOTE_LENGTH } from '../../domain/payload';
 import { formatCount } from '../../helpers/format.helper';
 import useNoteDraft from '../../hooks/useNoteDraft';
 import useStyles from '../../hooks/useStyles';
 import { createNoteStyles } from '../../styles/note.styles';
 import AppText from '../common/AppText';
+import AppTextInput from '../common/AppTextInput';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
+import FieldError from '../common/FieldError';
 import StackScreen from '../common/StackScreen';
 
 const describeError = ({ isValid, characterCount, saveStatus }) => {
@@ -32,35 +33,30 @@ const NoteEditor = ({ session, onBack }) => {
   // The view measures the keyboard's overlap from its parent's origin, so it wraps the whole screen.
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-      <StackScreen title="Note" actions={saveButton} isScrollable={false} onBack={onBack}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <View style={styles.status}>
-            <AppText
-              aria-live="polite"
-              role={errorText ? 'alert' : undefined}
-              variant="caption"
-              color={errorText ? 'destructive' : 'textMuted'}
-              style={styles.statusMessage}
-            >
-              {errorText ?? 'How did it go?'}
+      <StackScreen title="Note" actions={saveButton} onBack={onBack}>
+        <View style={styles.status}>
+          {errorText ? (
+            <FieldError message={errorText} style={styles.statusMessage} />
+          ) : (
+            <AppText variant="caption" color="textMuted" style={styles.statusMessage}>
+              How did it go?
             </AppText>
-            <AppText variant="caption" color={draft.isValid ? 'textMuted' : 'destructive'}>
-              {`${draft.characterCount}/${MAX_NOTE_LENGTH}`}
-            </AppText>
-          </View>
-          <TextInput
-            autoFocus
-            multiline
-            mode="outlined"
-            accessibilityLabel="Note"
-            placeholder="Drills, partners, what to try next time"
-            value={draft.text}
-            error={!draft.isValid}
-            contentStyle={styles.input}
-            outlineStyle={styles.inputOutline}
-            onChangeText={draft.setText}
-          />
-        </ScrollView>
+          )}
+          <AppText variant="caption" color={draft.isValid ? 'textMuted' : 'destructive'}>
+            {`${draft.characterCount}/${MAX_NOTE_LENGTH}`}
+          </AppText>
+        </View>
+        <AppTextInput
+          autoFocus
+          multiline
+          aria-label="Note"
+          placeholder="Drills, partners, what to try next time"
+          value={draft.text}
+          error={!draft.isValid}
+          contentStyle={styles.input}
+          onChangeText={draft.setText}
+        />
+
         <ConfirmDialog
           isVisible={draft.isDiscardPending}
           title="Discard changes?"

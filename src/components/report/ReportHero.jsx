@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RECORD_LABELS } from '../../constants/labels.constants';
 import { calculatePronationPercent } from '../../domain/rates';
 import {
@@ -8,9 +8,9 @@ import {
   getDurationQuantity,
   pluralizeNoun,
 } from '../../helpers/format.helper';
-import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useStyles from '../../hooks/useStyles';
 import { createReportStyles } from '../../styles/report.styles';
+import { isCompactLayout } from '../../theme/breakpoints';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import HeroCard from '../common/HeroCard';
@@ -18,8 +18,7 @@ import ProgressRing from '../common/ProgressRing';
 import Quantity from '../common/Quantity';
 import Stat from '../common/Stat';
 
-const MIN_WIDE_LAYOUT_WIDTH = 320;
-const RING_SIZES = { narrow: 104, wide: 120 };
+const RING_SIZES = { compact: 104, regular: 120 };
 
 const listStats = (session) => [
   { label: 'Duration', ...getDurationQuantity(session.activeSeconds) },
@@ -34,12 +33,11 @@ const listStats = (session) => [
 
 const ReportHero = ({ session, badges = [] }) => {
   const styles = useStyles(createReportStyles);
-  const [width, handleLayout] = useLayoutWidth();
+  const isCompact = isCompactLayout(useWindowDimensions());
 
   const { swingCount, pronationCorrectCount } = session;
   const percent = calculatePronationPercent(session);
   const percentText = percent === null ? 'none' : `${percent}% of all swings`;
-  const isNarrow = width > 0 && width < MIN_WIDE_LAYOUT_WIDTH;
 
   return (
     <HeroCard>
@@ -52,12 +50,12 @@ const ReportHero = ({ session, badges = [] }) => {
           ))}
         </View>
       )}
-      <View style={styles.heroTotals} onLayout={handleLayout}>
+      <View style={styles.heroTotals}>
         <View accessible role="img" aria-label={`Pronation: ${percentText}`}>
           <ProgressRing
             isAnimated
             percent={percent}
-            size={isNarrow ? RING_SIZES.narrow : RING_SIZES.wide}
+            size={isCompact ? RING_SIZES.compact : RING_SIZES.regular}
             strokeWidth={10}
           >
             <AppText variant="title" allowFontScaling={false}>
@@ -82,12 +80,12 @@ const ReportHero = ({ session, badges = [] }) => {
           </AppText>
         </View>
       </View>
-      <View style={isNarrow ? styles.statGrid : styles.statRow}>
+      <View style={isCompact ? styles.statGrid : styles.statRow}>
         {listStats(session).map((stat) => (
           <Stat
             key={stat.label}
             unitVariant="footnote"
-            style={isNarrow && styles.statGridCell}
+            style={isCompact && styles.statGridCell}
             {...stat}
           />
         ))}

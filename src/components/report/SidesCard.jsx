@@ -41,7 +41,6 @@ const SidesCard = ({ session, averageSpeedsKmh }) => {
           percent={forehandPercent}
           count={forehandCount}
           averageKmh={averageSpeedsKmh?.forehand}
-          style={styles.forehandSide}
         />
         <SideTotals
           side="backhand"

@@ -37,7 +37,6 @@ const SyncBanners = ({
       {hasImportFailed && (
         <Banner
           tone="error"
-          icon="alert-circle-outline"
           title="A session could not be imported"
           message="Your watch keeps its copy. Update Featherturn on both devices."
           onDismiss={onDismissImportFailure}

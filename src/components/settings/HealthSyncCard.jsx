@@ -6,8 +6,8 @@ import useOptimisticSetting from '../../hooks/useOptimisticSetting';
 import useStyles from '../../hooks/useStyles';
 import { createSettingsStyles } from '../../styles/settings.styles';
 import AppText from '../common/AppText';
+import Banner from '../common/Banner';
 import Card from '../common/Card';
-import Notice from './Notice';
 import SettingRow from './SettingRow';
 
 const HealthSyncCard = ({
@@ -19,28 +19,28 @@ const HealthSyncCard = ({
   onRetry,
 }) => {
   const styles = useStyles(createSettingsStyles);
-  const [isOn, selectOn] = useOptimisticSetting(isEnabled, onChange);
+  const [isChecked, selectEnabled] = useOptimisticSetting(isEnabled, onChange);
   return (
     <Card>
       <SettingRow
         role="switch"
-        aria-checked={isOn}
+        aria-checked={isChecked}
         icon="heart-pulse"
         title="Health sync"
         caption={`Save workouts to ${storeName}`}
-        onPress={() => selectOn(!isOn)}
+        onPress={() => selectEnabled(!isChecked)}
       >
         <View aria-hidden style={styles.switchIndicator}>
-          <Switch value={isOn} />
+          <Switch value={isChecked} />
         </View>
       </SettingRow>
       <AppText variant="caption" color="textMuted">
         Adds each session as a badminton workout, with duration, calories and heart rate. This app
         reads nothing back.
       </AppText>
-      {disabledReason && <Notice {...describeHealthSyncProblem(disabledReason, storeName)} />}
+      {disabledReason && <Banner {...describeHealthSyncProblem(disabledReason, storeName)} />}
       {isEnabled && failedCount > 0 && (
-        <Notice
+        <Banner
           title={`${formatCount(failedCount, 'session')} not saved yet`}
           message="Featherturn will try again the next time you open it."
           action={{ label: 'Try now', onPress: onRetry }}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
 import { parseOptionalInteger } from '../../domain/profile';
 import useStyles from '../../hooks/useStyles';
-import useTheme from '../../hooks/useTheme';
 import { createSettingsStyles } from '../../styles/settings.styles';
 import AppText from '../common/AppText';
+import AppTextInput from '../common/AppTextInput';
+import FieldError from '../common/FieldError';
 
 // Scaled with the system's text size, so that two fields stack before a label wraps.
 const MIN_FIELD_WIDTH = 112;
@@ -16,7 +16,6 @@ const MIN_FIELD_WIDTH = 112;
  */
 const IntegerField = ({ label, placeholder, value, range, onChange }) => {
   const styles = useStyles(createSettingsStyles);
-  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [draftText, setDraftText] = useState(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -44,28 +43,20 @@ const IntegerField = ({ label, placeholder, value, range, onChange }) => {
       <AppText aria-hidden variant="caption" color="textMuted">
         {label}
       </AppText>
-      <TextInput
+      <AppTextInput
         aria-label={label}
-        mode="outlined"
         inputMode="numeric"
         returnKeyType="done"
         maxLength={maxLength}
         placeholder={placeholder}
-        placeholderTextColor={colors.textMuted}
-        outlineColor={colors.border}
         value={text}
         error={hasError}
         style={styles.input}
-        outlineStyle={styles.inputOutline}
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
       />
-      {hasError && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="destructive">
-          Enter {range.min} to {range.max}.
-        </AppText>
-      )}
+      {hasError && <FieldError message={`Enter ${range.min} to ${range.max}.`} />}
     </View>
   );
 };

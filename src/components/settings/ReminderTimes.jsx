@@ -32,8 +32,10 @@ const ReminderTimes = ({ reminders, disabled, onChange }) => {
           style={styles.reminderRow}
           onPress={() => setEditedReminder(reminder)}
         >
-          <AppText style={styles.fill}>{getWeekdayName(reminder)}</AppText>
-          <AppText variant="numeralSmall">{reminder.time}</AppText>
+          <View style={styles.reminderText}>
+            <AppText>{getWeekdayName(reminder)}</AppText>
+            <AppText variant="numeralSmall">{reminder.time}</AppText>
+          </View>
           <Icon name="chevron-right" size={20} color="textMuted" />
         </Touchable>
       ))}

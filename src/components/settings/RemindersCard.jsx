@@ -1,7 +1,7 @@
 import { formatCount } from '../../helpers/format.helper';
 import AppText from '../common/AppText';
+import Banner from '../common/Banner';
 import Card from '../common/Card';
-import Notice from './Notice';
 import ReminderTimes from './ReminderTimes';
 import WeekdayToggles from './WeekdayToggles';
 
@@ -26,7 +26,7 @@ const RemindersCard = ({
   if (status === 'error') {
     return (
       <Card title="Reminders">
-        <Notice
+        <Banner
           title="Your reminders could not be loaded"
           message="Nothing has been changed or deleted."
           action={{ label: 'Reload reminders', onPress: onRetry }}
@@ -47,7 +47,7 @@ const RemindersCard = ({
       }
     >
       {isBlocked && (
-        <Notice
+        <Banner
           icon="bell-off-outline"
           title="Notifications are off"
           message="Allow notifications for Featherturn to get training reminders."

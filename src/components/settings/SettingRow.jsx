@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import useStyles from '../../hooks/useStyles';
 import { createSettingsStyles } from '../../styles/settings.styles';
-import AppText from '../common/AppText';
+import CaptionedText from '../common/CaptionedText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
@@ -13,14 +13,7 @@ const SettingRow = ({ icon, title, caption, color, onPress, children, ...touchab
       <View style={styles.rowIcon}>
         <Icon name={icon} size={22} color={color ?? 'accent'} />
       </View>
-      <View style={styles.fill}>
-        <AppText variant="bodyStrong" color={color}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {caption}
-        </AppText>
-      </View>
+      <CaptionedText title={title} caption={caption} color={color} />
       {children}
     </>
   );

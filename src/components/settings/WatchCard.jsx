@@ -3,7 +3,7 @@ import Svg from 'react-native-svg';
 import { describeWatchStatus } from '../../helpers/settingsMessages.helper';
 import useStyles from '../../hooks/useStyles';
 import { createSettingsStyles } from '../../styles/settings.styles';
-import AppText from '../common/AppText';
+import CaptionedText from '../common/CaptionedText';
 import HeroCard from '../common/HeroCard';
 import Icon from '../common/Icon';
 import WatchArtwork from '../firstRun/WatchArtwork';
@@ -16,17 +16,12 @@ const WatchCard = ({ watchStatus, pronationFeedback }) => {
   return (
     <HeroCard>
       <View accessible style={styles.watchSummary}>
-        <View aria-hidden style={styles.watchPicture}>
+        <View aria-hidden style={styles.watchIllustration}>
           <Svg width="100%" height="100%" viewBox="-70 -100 140 200">
             <WatchArtwork isActive={isPaired} />
           </Svg>
         </View>
-        <View style={styles.fill}>
-          <AppText variant="subtitle">{title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {message}
-          </AppText>
-        </View>
+        <CaptionedText variant="subtitle" title={title} caption={message} />
       </View>
       {isPaired && pronationFeedback !== null && (
         <View accessible style={styles.watchFeedback}>
@@ -34,14 +29,10 @@ const WatchCard = ({ watchStatus, pronationFeedback }) => {
             name={pronationFeedback ? 'vibrate' : 'vibrate-off'}
             color={pronationFeedback ? 'accent' : 'textMuted'}
           />
-          <View style={styles.fill}>
-            <AppText variant="bodyStrong">
-              Pronation feedback is {pronationFeedback ? 'on' : 'off'}
-            </AppText>
-            <AppText variant="caption" color="textMuted">
-              Change it on your watch.
-            </AppText>
-          </View>
+          <CaptionedText
+            title={`Pronation feedback is ${pronationFeedback ? 'on' : 'off'}`}
+            caption="Change it on your watch."
+          />
         </View>
       )}
     </HeroCard>

@@ -31,10 +31,10 @@ const ZoneRanges = ({ maxHeartRateBpm }) => {
               style={[styles.zoneMarker, { width: markerWidth, backgroundColor: colors[color] }]}
             />
           </View>
-          <AppText variant="captionStrong" style={styles.zoneLabel}>
-            {label}
-          </AppText>
-          <Quantity value={rangeText} unit="bpm" variant="numeralTiny" unitVariant="footnote" />
+          <View style={styles.zoneText}>
+            <AppText variant="captionStrong">{label}</AppText>
+            <Quantity value={rangeText} unit="bpm" variant="numeralTiny" unitVariant="footnote" />
+          </View>
         </View>
       ))}
     </View>

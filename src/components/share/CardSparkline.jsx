@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { buildSparklinePath, buildSpeedBars } from '../../charts/cardGeometry';
+import { calculateDurationS } from '../../domain/sessionTime';
 import { formatInteger } from '../../helpers/format.helper';
 import useStyles from '../../hooks/useStyles';
 import useTheme from '../../hooks/useTheme';
@@ -15,7 +16,7 @@ const CAPTION_HEIGHT = 28;
 /** Returns the heart-rate line, else the swing speeds as bars, else null. */
 const buildSeries = (session, detail, size) => {
   if (detail?.hr.length >= MIN_SAMPLE_COUNT) {
-    const durationS = (Date.parse(session.endedAt) - Date.parse(session.startedAt)) / 1000;
+    const durationS = calculateDurationS(session);
     const path = buildSparklinePath({ hr: detail.hr, durationS, ...size });
     const note = session.maxHr !== null && `Peak ${session.maxHr} bpm`;
     return { title: 'Heart rate', note, path, strokeWidth: 3.5 };

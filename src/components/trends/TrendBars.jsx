@@ -1,4 +1,4 @@
-import Animated, { useAnimatedProps, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Rect } from 'react-native-svg';
 import useEntranceProgress from '../../hooks/useEntranceProgress';
 import { PLOT_HEIGHT } from '../../styles/trends.styles';
@@ -11,7 +11,7 @@ const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 /** The lower corners extend below the plot, which clips them, so only the top looks rounded. */
 const TrendBar = ({ point, color, isSelected }) => {
-  const progress = useEntranceProgress(!useReducedMotion());
+  const progress = useEntranceProgress();
   const barHeight = PLOT_HEIGHT - point.y;
   const animatedProps = useAnimatedProps(() => ({ y: PLOT_HEIGHT - barHeight * progress.get() }));
   return (

@@ -1,19 +1,12 @@
-import { useId } from 'react';
-import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import useTheme from '../../hooks/useTheme';
+import GradientArea from '../common/GradientArea';
 
 const TrendLine = ({ geometry, color, selectedIndex }) => {
   const { colors } = useTheme();
-  const gradientId = useId();
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={color} stopOpacity={0.22} />
-          <Stop offset={1} stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={geometry.areaPath} fill={`url(#${gradientId})`} />
+      <GradientArea path={geometry.areaPath} color={color} />
       <Path
         d={geometry.linePath}
         fill="none"

@@ -6,7 +6,7 @@ import Card from '../common/Card';
 import HandednessPicker from './HandednessPicker';
 import SettingRow from './SettingRow';
 
-const SwingCard = ({ handedness, onChangeHandedness }) => {
+const RacketHandCard = ({ handedness, onChangeHandedness }) => {
   const styles = useStyles(createSettingsStyles);
   return (
     <Card title="Racket hand">
@@ -24,4 +24,4 @@ const SwingCard = ({ handedness, onChangeHandedness }) => {
   );
 };
 
-export default SwingCard;
+export default RacketHandCard;
