@@ -2,7 +2,7 @@ import { max } from 'd3-array';
 import { curveMonotoneX, line, pointRadial } from 'd3-shape';
 import { buildHeartRateGeometry } from './heartRateGeometry';
 
-export const DIAL_TICK_COUNT = 60;
+const DIAL_TICK_COUNT = 60;
 export const SPEED_BAR_COUNT = 36;
 
 /** A sparkline has this many times fewer points than the report's chart of the same width. */

@@ -1,6 +1,7 @@
 import { greatest, least, mean, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { curveMonotoneX, line } from 'd3-shape';
+import { splitIntoBuckets } from '../domain/buckets';
 import { PRONATION_THRESHOLD_RAD_S } from '../domain/pronation';
 import { buildTimeAxis } from './timeAxis';
 
@@ -16,14 +17,6 @@ const SPARSE_POINT_COUNT = 80;
 const MARKER_RADII = { sparse: 3.5, dense: 2.2 };
 
 const getTurnSpeed = (swing) => swing.pronationRadS;
-
-const splitIntoBuckets = (items, bucketCount) =>
-  range(bucketCount).map((index) =>
-    items.slice(
-      Math.round((items.length * index) / bucketCount),
-      Math.round((items.length * (index + 1)) / bucketCount),
-    ),
-  );
 
 /** Samples evenly, which keeps the share on each side of the line, and adds each bucket's peaks. */
 const downsampleForehands = (forehands) => {

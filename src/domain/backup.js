@@ -6,8 +6,8 @@ import { profileSchema } from './profile';
 import { remindersSchema } from './reminders';
 import { createValidationError, parseJson, parseValue, ValidationError } from './validation';
 
-export const BACKUP_FORMAT = 'featherturn-backup';
-export const BACKUP_VERSION = 1;
+const BACKUP_FORMAT = 'featherturn-backup';
+const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = 200 * 1024 * 1024;
 
 const BYTE_ORDER_MARK = '\uFEFF';

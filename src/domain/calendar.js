@@ -1,10 +1,10 @@
-import { convertDayToDate, DAYS_PER_WEEK, getSessionDay, getWeekdayIndex } from './localDay';
-
-const getMonthRange = (day) => {
-  const date = convertDayToDate(day);
-  const firstDay = day - date.date() + 1;
-  return { firstDay, lastDay: firstDay + date.daysInMonth() - 1 };
-};
+import {
+  convertDayToDate,
+  DAYS_PER_WEEK,
+  getMonthStartDay,
+  getSessionDay,
+  getWeekdayIndex,
+} from './localDay';
 
 const arrangeInWeeks = (cells) => {
   const leadingCount = getWeekdayIndex(cells[0].day);
@@ -23,7 +23,8 @@ const arrangeInWeeks = (cells) => {
  * `weeks` has the same cells in rows from Monday to Sunday, padded with null.
  */
 export const buildCalendarMonth = (sessions, day) => {
-  const { firstDay, lastDay } = getMonthRange(day);
+  const firstDay = getMonthStartDay(day);
+  const lastDay = firstDay + convertDayToDate(day).daysInMonth() - 1;
   const cells = Array.from({ length: lastDay - firstDay + 1 }, (_cell, index) => ({
     day: firstDay + index,
     dayOfMonth: index + 1,

@@ -7,10 +7,10 @@ import {
   MAX_SWING_COUNT,
 } from './payload';
 import { MAX_SESSION_SECONDS } from './payloadConsistency';
+import { MS_PER_S } from './sessionTime';
 import { createValidationError, parseJson, parseValue } from './validation';
 
 // A detail record holds one column of scaled integers per field, to keep it small.
-const MS_PER_S = 1000;
 const SPEED_SCALE = 10;
 const ROTATION_SCALE = 100;
 const FOREHAND_FLAG = 1;

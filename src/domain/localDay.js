@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { getSessionEpochMs } from './sessionTime';
 
 dayjs.extend(utc);
 
@@ -23,13 +24,11 @@ export const getLocalDay = (epochMs, utcOffsetMinutes) =>
 
 /** Returns the day on which the session started, where it was played. */
 export const getSessionDay = (session) =>
-  getLocalDay(Date.parse(session.startedAt), session.utcOffsetMinutes);
+  getLocalDay(getSessionEpochMs(session), session.utcOffsetMinutes);
 
 /** Returns a dayjs value, for formatting, of the court's clock `elapsedS` into the session. */
 export const getSessionTime = (session, elapsedS = 0) =>
-  dayjs.utc(
-    shiftToWallClock(Date.parse(session.startedAt) + elapsedS * 1000, session.utcOffsetMinutes),
-  );
+  dayjs.utc(shiftToWallClock(getSessionEpochMs(session, elapsedS), session.utcOffsetMinutes));
 
 /** Returns 0 for Monday to 6 for Sunday. */
 export const getWeekdayIndex = (day) => (day + WEEKDAY_INDEX_OF_DAY_ZERO) % DAYS_PER_WEEK;
@@ -38,4 +37,4 @@ export const getWeekStartDay = (day) => day - getWeekdayIndex(day);
 
 export const convertDayToDate = (day) => dayjs.utc(day * MS_PER_DAY);
 
-export const convertDateToDay = (date) => Math.floor(date.valueOf() / MS_PER_DAY);
+export const getMonthStartDay = (day) => day - convertDayToDate(day).date() + 1;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { assertPayloadConsistency, MAX_SESSION_SECONDS } from './payloadConsistency';
 import { createValidationError, parseJson, parseValue, ValidationError } from './validation';
 
-export const PAYLOAD_VERSION = 1;
+const PAYLOAD_VERSION = 1;
 export const MAX_PAYLOAD_BYTES = 16 * 1024 * 1024;
 export const MAX_NOTE_LENGTH = 200;
 
@@ -15,11 +15,11 @@ export const MAX_BPM = 300;
 const MAX_PAUSE_COUNT = 10000;
 const MAX_CALORIES = 50000;
 
-const count = z.int().min(0).max(MAX_SWING_COUNT);
-const seconds = z.number().min(0).max(MAX_SESSION_SECONDS);
-const wholeSeconds = z.int().min(0).max(MAX_SESSION_SECONDS);
-const speedKmh = z.number().min(0).max(MAX_SPEED_KMH);
-const bpm = z.int().min(1).max(MAX_BPM);
+const countSchema = z.int().min(0).max(MAX_SWING_COUNT);
+const secondsSchema = z.number().min(0).max(MAX_SESSION_SECONDS);
+const wholeSecondsSchema = z.int().min(0).max(MAX_SESSION_SECONDS);
+const speedKmhSchema = z.number().min(0).max(MAX_SPEED_KMH);
+const bpmSchema = z.int().min(1).max(MAX_BPM);
 
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 
@@ -28,21 +28,21 @@ export const sessionSchema = z.object({
   startedAt: z.iso.datetime({ offset: true }),
   endedAt: z.iso.datetime({ offset: true }),
   utcOffsetMinutes: z.int().min(-720).max(840).optional(),
-  activeSeconds: wholeSeconds,
+  activeSeconds: wholeSecondsSchema,
   pauses: z
-    .array(z.object({ startT: seconds, endT: seconds }))
+    .array(z.object({ startT: secondsSchema, endT: secondsSchema }))
     .max(MAX_PAUSE_COUNT)
     .optional(),
-  swingCount: count,
-  forehandCount: count,
-  backhandCount: count,
-  pronationCorrectCount: count,
-  avgSpeedKmh: speedKmh.nullable(),
-  maxSpeedKmh: speedKmh.nullable(),
-  avgHr: bpm.nullable(),
-  maxHr: bpm.nullable(),
+  swingCount: countSchema,
+  forehandCount: countSchema,
+  backhandCount: countSchema,
+  pronationCorrectCount: countSchema,
+  avgSpeedKmh: speedKmhSchema.nullable(),
+  maxSpeedKmh: speedKmhSchema.nullable(),
+  avgHr: bpmSchema.nullable(),
+  maxHr: bpmSchema.nullable(),
   calories: z.number().min(0).max(MAX_CALORIES),
-  zoneSeconds: z.array(wholeSeconds).length(5),
+  zoneSeconds: z.array(wholeSecondsSchema).length(5),
   healthSynced: z.boolean(),
   note: noteSchema,
   source: z.literal('watch'),
@@ -51,15 +51,15 @@ export const sessionSchema = z.object({
 const swingSchema = z.object({
   id: z.string(),
   sessionId: z.string(),
-  t: seconds,
+  t: secondsSchema,
   side: z.enum(['forehand', 'backhand']),
-  speedKmh,
+  speedKmh: speedKmhSchema,
   pronationOk: z.boolean(),
   pronationRadS: z.number().min(-MAX_ROTATION_RAD_S).max(MAX_ROTATION_RAD_S).optional(),
   peakGyroRadS: z.number().min(0).max(MAX_ROTATION_RAD_S),
 });
 
-const hrSampleSchema = z.object({ sessionId: z.string(), t: wholeSeconds, bpm });
+const hrSampleSchema = z.object({ sessionId: z.string(), t: wholeSecondsSchema, bpm: bpmSchema });
 
 // Checked first, so that an unknown version or an oversized list is refused before its items.
 const envelopeSchema = z.object({

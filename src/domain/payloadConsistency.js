@@ -1,3 +1,4 @@
+import { calculateDurationS } from './sessionTime';
 import { createValidationError } from './validation';
 
 // A sender may round its totals and drop the fraction of a second from its timestamps.
@@ -15,9 +16,6 @@ const assertInRange = (path, value, min, max) => {
     throw createValidationError(path, `between ${min} and ${max}`, value);
   }
 };
-
-const calculateDurationS = (session) =>
-  (Date.parse(session.endedAt) - Date.parse(session.startedAt)) / 1000;
 
 /** Throws a `ValidationError` if the fields of `session` contradict each other. */
 export const assertSessionConsistency = (session, name) => {

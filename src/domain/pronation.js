@@ -1,3 +1,4 @@
+import { splitIntoBuckets } from './buckets';
 import { calculatePercent } from './rates';
 
 /** The watch taps when the forearm turns faster than this. */
@@ -20,11 +21,7 @@ const findBestRun = (forehands) => {
 };
 
 const summarizeThirds = (forehands) =>
-  [0, 1, 2].map((index) => {
-    const part = forehands.slice(
-      Math.round((forehands.length * index) / 3),
-      Math.round((forehands.length * (index + 1)) / 3),
-    );
+  splitIntoBuckets(forehands, 3).map((part) => {
     const correctCount = countCorrect(part);
     const percent = calculatePercent(correctCount, part.length);
     return { count: part.length, correctCount, percent };

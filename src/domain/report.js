@@ -1,6 +1,7 @@
 import { getSessionTime } from './localDay';
 import { analyzePronation } from './pronation';
 import { calculatePercent } from './rates';
+import { calculateDurationS } from './sessionTime';
 import { calculateMaxHeartRate, calculateZoneRanges, calculateZoneSeconds } from './zones';
 
 /** The two percentages add up to 100, or are both null without swings. */
@@ -28,7 +29,7 @@ export const buildReport = ({ session, detail: { swings, hr }, profile }) => {
   const pauses = session.pauses ?? [];
   const zoneSeconds = calculateZoneSeconds({ hr, pauses, zoneRanges });
   return {
-    durationS: (Date.parse(session.endedAt) - Date.parse(session.startedAt)) / 1000,
+    durationS: calculateDurationS(session),
     pauses,
     hr,
     maxHeartRateBpm,

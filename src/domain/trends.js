@@ -1,24 +1,21 @@
+import { sum } from 'd3-array';
 import { DAYS_PER_WEEK, getSessionDay, getWeekStartDay } from './localDay';
 
 export const TREND_WEEK_COUNT = 8;
 
-const sumValues = (sessions, getValue) =>
-  sessions.reduce((sum, session) => sum + getValue(session), 0);
-
 /** Skips sessions whose `valueField` is null. Returns null if no weight remains. */
 const calculateWeightedMean = (sessions, valueField, weightField) => {
   const measuredSessions = sessions.filter((session) => session[valueField] !== null);
-  const totalWeight = sumValues(measuredSessions, (session) => session[weightField]);
+  const totalWeight = sum(measuredSessions, (session) => session[weightField]);
   if (totalWeight === 0) return null;
   return (
-    sumValues(measuredSessions, (session) => session[valueField] * session[weightField]) /
-    totalWeight
+    sum(measuredSessions, (session) => session[valueField] * session[weightField]) / totalWeight
   );
 };
 
-const summarizeWeek = (startDay, sessions) => {
-  const swingCount = sumValues(sessions, (session) => session.swingCount);
-  const correctCount = sumValues(sessions, (session) => session.pronationCorrectCount);
+const calculateWeekMetrics = (startDay, sessions) => {
+  const swingCount = sum(sessions, (session) => session.swingCount);
+  const correctCount = sum(sessions, (session) => session.pronationCorrectCount);
   return {
     startDay,
     sessionCount: sessions.length,
@@ -41,6 +38,6 @@ export const calculateWeeklyTrends = (sessions, today) => {
     if (weekIndex >= 0 && weekIndex < TREND_WEEK_COUNT) sessionsByWeek[weekIndex].push(session);
   }
   return sessionsByWeek.map((weekSessions, weekIndex) =>
-    summarizeWeek(firstDay + weekIndex * DAYS_PER_WEEK, weekSessions),
+    calculateWeekMetrics(firstDay + weekIndex * DAYS_PER_WEEK, weekSessions),
   );
 };

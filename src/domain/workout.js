@@ -1,7 +1,9 @@
+import { group } from 'd3-array';
+import { getSessionEpochMs } from './sessionTime';
+
 const MIN_DURATION_S = 1;
 
-export const getSampleDate = (session, elapsedS) =>
-  new Date(Date.parse(session.startedAt) + elapsedS * 1000);
+export const getSampleDate = (session, elapsedS) => new Date(getSessionEpochMs(session, elapsedS));
 
 /**
  * Returns the interval of a session's workout. The health stores derive the duration from it and
@@ -13,12 +15,6 @@ export const getWorkoutInterval = (session) => ({
 });
 
 /** Splits samples in time order into windows of `windowS` seconds, leaving out the empty ones. */
-export const groupSamplesByWindow = (samples, windowS) => {
-  const windows = new Map();
-  for (const sample of samples) {
-    const windowIndex = Math.floor(sample.t / windowS);
-    if (!windows.has(windowIndex)) windows.set(windowIndex, []);
-    windows.get(windowIndex).push(sample);
-  }
-  return [...windows.values()];
-};
+export const groupSamplesByWindow = (samples, windowS) => [
+  ...group(samples, (sample) => Math.floor(sample.t / windowS)).values(),
+];

@@ -22,6 +22,9 @@ export const calculateZoneRanges = (maxHeartRateBpm) => {
   }));
 };
 
+export const findZoneIndex = (zoneRanges, bpm) =>
+  zoneRanges.findLastIndex((range) => bpm >= range.minBpm);
+
 /** Sums the overlap of an interval with the pauses from `firstIndex` on. */
 const calculatePausedSeconds = (startT, endT, pauses, firstIndex) => {
   let pausedSeconds = 0;
@@ -43,8 +46,7 @@ export const calculateZoneSeconds = ({ hr, pauses = [], zoneRanges }) => {
     const endT = hr[index].t;
     if (endT - startT > MAX_HEART_RATE_INTERVAL_S) continue;
     while (pauseIndex < pauses.length && pauses[pauseIndex].endT <= startT) pauseIndex += 1;
-    const zoneIndex = zoneRanges.findLastIndex((range) => bpm >= range.minBpm);
-    zoneSeconds[zoneIndex] +=
+    zoneSeconds[findZoneIndex(zoneRanges, bpm)] +=
       endT - startT - calculatePausedSeconds(startT, endT, pauses, pauseIndex);
   }
   return zoneSeconds.map(Math.round);

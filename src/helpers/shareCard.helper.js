@@ -36,7 +36,7 @@ const buildStats = (session, badges) => ({
   startTime: { label: 'Started', value: formatSessionTime(session) },
 });
 
-/** A session without swings has no speed or pronation to show, so effort takes their places. */
+/** A session without swings has no speed or pronation to show, so effort stats replace them. */
 const listStatKeys = (session) =>
   session.swingCount > 0
     ? ['swings', 'speed', 'duration', 'pronation']

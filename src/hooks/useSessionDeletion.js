@@ -16,7 +16,7 @@ const useSessionDeletion = (onDeleted) => {
   const [{ session, stage }, setRequest] = useState({ session: null, stage: 'cancelled' });
 
   const requestDeletion = useCallback(
-    (requestedSession) => setRequest({ session: requestedSession, stage: 'asking' }),
+    (requestedSession) => setRequest({ session: requestedSession, stage: 'pending' }),
     [],
   );
 
@@ -24,7 +24,7 @@ const useSessionDeletion = (onDeleted) => {
 
   const handleConfirm = async () => {
     // The dialog still takes presses while it fades out.
-    if (stage !== 'asking') return;
+    if (stage !== 'pending') return;
     setRequest({ session, stage: 'confirmed' });
     try {
       await deleteSession(session.id);
@@ -43,7 +43,7 @@ const useSessionDeletion = (onDeleted) => {
     dialogProps: {
       session,
       storeName,
-      isVisible: stage === 'asking',
+      isVisible: stage === 'pending',
       onConfirm: handleConfirm,
       onCancel: handleCancel,
     },

@@ -13,7 +13,10 @@ export const INITIAL_SESSIONS_STATE = {
 const sortNewestFirst = (sessions) =>
   sessions
     .map((session) => ({ session, startMs: Date.parse(session.startedAt) }))
-    .sort((a, b) => b.startMs - a.startMs || (a.session.id < b.session.id ? -1 : 1))
+    .sort(
+      (first, second) =>
+        second.startMs - first.startMs || (first.session.id < second.session.id ? -1 : 1),
+    )
     .map(({ session }) => session);
 
 const indexById = (sessions) => new Map(sessions.map((session) => [session.id, session]));
