@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import ToastContext from '../context/Toast.context';
 import useStyles from '../hooks/useStyles';
@@ -9,6 +10,11 @@ const ToastProvider = ({ children }) => {
   const styles = useStyles(createCommonStyles);
   const { clearance } = useTabBarLayout();
   const [toast, setToast] = useState(null);
+
+  // The snackbar announces itself through a live region, which only Android has.
+  useEffect(() => {
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
 
   const contextValue = useMemo(
     () => ({
