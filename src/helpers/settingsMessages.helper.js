@@ -7,7 +7,7 @@ export const describeWatchStatus = ({ pairingStatus, isReachable }) => {
   switch (pairingStatus) {
     case 'notPaired':
       return {
-        title: 'No watch paired',
+        title: 'Watch not paired',
         message: `Pair ${getWatchName()} with this phone to record swings.`,
       };
     case 'appNotInstalled':

@@ -18,7 +18,7 @@ describe('watch status', () => {
     ['Watch connected', {}],
     ['Watch paired', { isReachable: false }],
     ['Watch app not installed', { pairingStatus: 'appNotInstalled' }],
-    ['No watch paired', { pairingStatus: 'notPaired' }],
+    ['Watch not paired', { pairingStatus: 'notPaired' }],
   ])('reads "%s" for the link %j', async (expectedTitle, linkOptions) => {
     await renderWithLink({ linkOptions });
 
