@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import DialogHost from '../../src/components/common/DialogHost';
 import ThemeProvider from '../../src/providers/ThemeProvider';
 import TimePicker from '../../src/services/TimePicker.service';
 import { advanceTime, pressButton } from '../support/renderApp';
@@ -17,7 +18,9 @@ const SELECTED_DATE = new Date(2020, 0, 15, 7, 5);
 
 const createPicker = (callbacks) => (
   <ThemeProvider>
-    <TimePicker title="Tuesday reminder" time="18:00" {...callbacks} />
+    <DialogHost>
+      <TimePicker title="Tuesday reminder" time="18:00" {...callbacks} />
+    </DialogHost>
   </ThemeProvider>
 );
 
