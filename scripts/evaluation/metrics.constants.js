@@ -4,7 +4,7 @@
  */
 export const METRICS = [
   { key: 'clearF1', name: 'Clear F1 (%)', target: 98.8, floor: 99.1 },
-  { key: 'driveF1', name: 'Drive F1 (%)', target: 94.5, floor: 94.9 },
+  { key: 'driveF1', name: 'Drive F1 (%)', target: 94.5, floor: 95 },
   { key: 'liftF1', name: 'Lift F1 (%)', target: 95.5, floor: 96 },
   { key: 'splicedDriveF1', name: 'Spliced drive F1 (%)', target: 94.5, floor: 95.6 },
   { key: 'appleClearF1', name: 'Apple clear F1 (%)', target: 95, floor: 98.8 },
@@ -12,7 +12,7 @@ export const METRICS = [
     key: 'falseSwingsPerHour',
     name: 'False swings per hour',
     target: 70,
-    floor: 45.7,
+    floor: 44.8,
     isLowerBetter: true,
   },
   { key: 'clearForehandPercent', name: 'Clears called forehand (%)', target: 96, floor: 98.1 },
@@ -56,6 +56,6 @@ export const METRICS = [
     target: 100,
     floor: 100,
   },
-  { key: 'splicedTotalPercent', name: 'Spliced 10 + 5 drives: total 15 (%)', floor: 45 },
-  { key: 'splicedCountsPercent', name: 'Spliced 10 + 5 drives: 15/10/5 (%)', floor: 17.2 },
+  { key: 'splicedTotalPercent', name: 'Spliced 10 + 5 drives: total 15 (%)', floor: 49.3 },
+  { key: 'splicedCountsPercent', name: 'Spliced 10 + 5 drives: 15/10/5 (%)', floor: 19.7 },
 ];

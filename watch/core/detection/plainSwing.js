@@ -17,7 +17,7 @@ const MAX_REST_GYRO_RAD_S = 0.25;
 const MAX_REST_ACCELERATION_ERROR_G = 0.1;
 
 /** Starts halfway to a swing 0.5 s earlier, so that the two do not mix. */
-const SINGLE_AXIS_WINDOW = { startMs: -250, endMs: PEAK_CONFIRMATION_MS };
+export const SWING_WINDOW = { startMs: -250, endMs: PEAK_CONFIRMATION_MS };
 
 /** Leaves room for sensor noise; daily movement wanders between axes far more. */
 const MIN_SINGLE_AXIS_ENERGY_RATIO = 0.98;
@@ -32,7 +32,7 @@ export const isFromRest = (candidate) =>
 /** True when nearly all of the squared rotation is about the axis of the peak sample. */
 export const isSingleAxisRotation = (candidate) => {
   const { peak } = candidate;
-  const samples = selectSamples(candidate, SINGLE_AXIS_WINDOW);
+  const samples = selectSamples(candidate, SWING_WINDOW);
   const energy = calculateMean(samples, (sample) => calculateRotationDotProduct(sample, sample));
   const projectedEnergy = calculateMean(samples, (sample) => {
     const projection = calculateRotationDotProduct(sample, peak);

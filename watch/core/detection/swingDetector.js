@@ -46,14 +46,17 @@ const appendSample = (detector, sample) => {
   return isContinuous ? previousSample : null;
 };
 
-const isLockedOut = ({ previousMotion }, sample) =>
-  previousMotion !== null && sample.timeMs - previousMotion.peakTimeMs < LOCKOUT_MS;
+/** Applies to peaks, not samples, so that the falling edge of a locked-out peak is no new peak. */
+const isLockedOut = ({ previousMotion }, peak) =>
+  previousMotion !== null && peak.timeMs - previousMotion.peakTimeMs < LOCKOUT_MS;
 
 const isHigherPeak = ({ peak }, sample) =>
   peak === null || getAccelerationG(sample) > getAccelerationG(peak);
 
 /** Returns the swing, or null. A rejected candidate leaves `detector` unchanged. */
 const evaluateCandidate = (detector, candidate, handedness) => {
+  if (isLockedOut(detector, candidate.peak)) return null;
+
   const peakGyroRadS = measurePeakGyroRadS(candidate);
   const speedKmh = calculateSpeedKmh(peakGyroRadS);
   if (speedKmh < MIN_SPEED_KMH) return null;
@@ -89,11 +92,7 @@ export const detectSwings = (detector, { accelerometer, gyroscope }, handedness)
     const sample = samples[index];
     const previousSample = appendSample(detector, sample);
 
-    if (
-      isAboveThresholds(sample, previousSample) &&
-      !isLockedOut(detector, sample) &&
-      isHigherPeak(detector, sample)
-    ) {
+    if (isAboveThresholds(sample, previousSample) && isHigherPeak(detector, sample)) {
       detector.peak = sample;
     } else if (detector.peak !== null && isPeakConfirmed(detector.peak, sample)) {
       const candidate = { peak: detector.peak, samples: detector.history };

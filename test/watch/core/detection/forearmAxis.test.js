@@ -37,6 +37,11 @@ describe('the forearm direction', () => {
     },
   );
 
+  it('is found on a short first swing with gravity pulling the other way', () => {
+    const rows = buildRows([{ ...FOREHAND, timeMs: 600, durationMs: 60 }], { gravity: [-1, 0, 0] });
+    expect(detectInRows(rows)).toMatchObject([{ side: 'forehand' }]);
+  });
+
   it('is kept through one misleading swing', () => {
     const { playPulse } = createPlayer();
     playPulse(FOREHAND);

@@ -67,4 +67,13 @@ describe('the lockout', () => {
     ]);
     expect(listPeakTimesMs(swings)).toEqual(expectedTimesMs);
   });
+
+  it('does not count the falling edge of a peak that it locked out', () => {
+    const pulse = { ax: 5, gx: 15 };
+    const swings = detectInPulses([
+      { ...pulse, timeMs: 500 },
+      { ...pulse, timeMs: 890 },
+    ]);
+    expect(listPeakTimesMs(swings)).toEqual([500]);
+  });
 });

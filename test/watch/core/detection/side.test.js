@@ -28,6 +28,19 @@ describe('the side', () => {
     expect(detectSide({ timeMs: 600, ax: 4, gx: -9 }, PALM_FIRST)).toBe('backhand');
   });
 
+  it('does not take gravity on a display that faces down for a leading palm', () => {
+    const [swing] = detectInPulses([{ ...ARM_SWING, gx: -4 }], { gravity: [0, 0, -1] });
+    expect(swing.side).toBe('backhand');
+  });
+
+  it.each([
+    [14, 'forehand'],
+    [-14, 'backhand'],
+  ])('follows an early turn of %d rad/s despite an opposite gyro bias', (gx, expectedSide) => {
+    const bias = { timeMs: 600, durationMs: 2000, gx: -0.05 * Math.sign(gx) };
+    expect(detectSide({ timeMs: 460, durationMs: 100, gx }, ARM_SWING, bias)).toBe(expectedSide);
+  });
+
   it('is backhand when a wind-up pronates faster than the stroke supinates', () => {
     expect(detectSide({ timeMs: 430, gx: 14 }, { ...ARM_SWING, gx: -9 })).toBe('backhand');
   });
