@@ -1,25 +1,11 @@
-import { median } from 'simple-statistics';
-import { MAX_SAMPLE_INTERVAL_MS } from '../watch/core/detection/detection.constants.js';
 import { exitWithUsage, parseCommandLine, reportRecordingError } from './recordings/commandLine.js';
 import { formatReplayJson, formatReplayTable } from './recordings/formatReplay.js';
 import { readRecording } from './recordings/readRecording.js';
 import { replayRecording } from './recordings/replayRecording.js';
+import { validateSampleTimes, validateSwingTimes } from './recordings/validateTimes.js';
 
-const USAGE = 'Usage: npm run replay -- [--handedness right|left] [--json] FILE...';
-
-/** Times in milliseconds would read as one gap after another, and give no swing and no error. */
-const warnAboutSparseSamples = (file, rows) => {
-  if (rows.length < 2) {
-    console.error(`${file}: warning: the file has ${rows.length} data rows`);
-    return;
-  }
-  const intervalMs = median(rows.slice(1).map((row, index) => row[0] - rows[index][0]));
-  if (intervalMs > 0 && intervalMs <= MAX_SAMPLE_INTERVAL_MS) return;
-  console.error(
-    `${file}: warning: rows are ${intervalMs / 1000} s apart; ` +
-      'column "t" must ascend in seconds, at 50 to 200 rows a second',
-  );
-};
+const USAGE = `Usage: npm run replay -- [--handedness right|left] [--json] FILE...
+With --json, use "npm run --silent replay" to keep npm's banner out of the output.`;
 
 const { values: options, positionals: files } = parseCommandLine(
   { handedness: { type: 'string', default: 'right' }, json: { type: 'boolean' } },
@@ -34,8 +20,10 @@ const formatReplay = options.json ? formatReplayJson : formatReplayTable;
 for (const file of files) {
   try {
     const rows = readRecording(file);
-    warnAboutSparseSamples(file, rows);
-    console.log(formatReplay(file, replayRecording(rows, options.handedness)));
+    validateSampleTimes(rows, file);
+    const swings = replayRecording(rows, options.handedness);
+    validateSwingTimes(swings, file);
+    console.log(formatReplay(file, swings));
   } catch (error) {
     reportRecordingError(error);
   }

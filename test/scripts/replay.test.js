@@ -7,6 +7,8 @@ const FILES = {
   'rest.csv': formatCsv(buildRows([{ timeMs: 0 }])),
 };
 
+const scaleTimes = (factor) => FOREHAND_ROWS.map((row) => row.with(0, row[0] * factor));
+
 const runReplay = (scriptArguments, files = FILES) =>
   runScript('replay.js', scriptArguments, files);
 
@@ -52,9 +54,39 @@ describe('npm run replay', () => {
     expect(status).toBe(1);
   });
 
-  it('warns when the times look like milliseconds', () => {
-    const files = { 'a.csv': formatCsv(FOREHAND_ROWS.map((row) => row.with(0, row[0] * 1000))) };
-    expect(runReplay(['a.csv'], files).stderr).toContain('a.csv: warning: rows are 10 s apart');
+  it('counts a swing once when every row is repeated', () => {
+    const files = { 'a.csv': formatCsv(FOREHAND_ROWS.flatMap((row) => [row, row])) };
+    const { stdout, stderr } = runReplay(['--json', 'a.csv'], files);
+    expect(JSON.parse(stdout).swings).toHaveLength(1);
+    expect(stderr).toBe('');
+  });
+
+  it('does not count a swing that the file ends too early to confirm', () => {
+    const files = { 'a.csv': formatCsv(FOREHAND_ROWS.filter(([timeMs]) => timeMs <= 600)) };
+    expect(JSON.parse(runReplay(['--json', 'a.csv'], files).stdout).swings).toEqual([]);
+  });
+
+  it.each([
+    ['no data rows', [], 'a.csv: the file has a header but no data rows'],
+    ['times in milliseconds', scaleTimes(1000), 'a.csv: rows are 10 s apart'],
+    ['times in minutes', scaleTimes(1 / 60), 'a.csv: rows are 0.000167 s apart'],
+    ['descending times', scaleTimes(-1), 'a.csv: column "t" never increases'],
+    [
+      'a clock that restarts',
+      [...shiftRows(FOREHAND_ROWS, 60000), ...FOREHAND_ROWS],
+      'a.csv: the swing detected at 0.62 s is outside the session',
+    ],
+    [
+      'a swing after 13 hours',
+      [...FOREHAND_ROWS, ...shiftRows(FOREHAND_ROWS, 13 * 3600000)],
+      'a.csv: the swing detected at 46800.62 s is outside the session',
+    ],
+  ])('fails on a file with %s', (_, rows, expectedMessage) => {
+    expect(runReplay(['a.csv'], { 'a.csv': formatCsv(rows) })).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringContaining(expectedMessage),
+    });
   });
 
   it.each([[[]], [['--handedness', 'both', 'rest.csv']], [['--unknown', 'rest.csv']]])(
