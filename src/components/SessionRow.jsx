@@ -21,7 +21,7 @@ import ProgressRing from './common/ProgressRing';
 import Quantity from './common/Quantity';
 import Touchable from './common/Touchable';
 
-const RING_PROPS = { regular: { size: 54, strokeWidth: 5 }, compact: { size: 44, strokeWidth: 4 } };
+const RING_PROPS = { regular: { size: 54, strokeWidth: 5 }, compact: { size: 48, strokeWidth: 4 } };
 
 const SessionRow = ({ session, today, hasRecord, ...touchableProps }) => {
   const styles = useStyles(createSessionRowStyles);

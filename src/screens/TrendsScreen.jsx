@@ -29,7 +29,7 @@ const TrendsScreen = () => {
           title={
             sessions.length === 0
               ? 'No trends yet'
-              : `No sessions in the last ${TREND_WEEK_COUNT} weeks`
+              : `No sessions in the last ${TREND_WEEK_COUNT}\u00a0weeks`
           }
           message="Finish a session on your watch to see your swings, speed, heart rate and pronation week by week."
         />

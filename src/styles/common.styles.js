@@ -28,7 +28,8 @@ export const createCommonStyles = ({ tw }) => ({
   toast: tw`mx-4 rounded-2xl`,
 
   state: tw`grow items-center justify-center gap-3 py-6`,
-  stateText: tw`max-w-72 text-center`,
+  stateTitle: tw`max-w-62 text-center`,
+  stateMessage: tw`max-w-72 text-center`,
   stateAction: tw`mt-3`,
   illustration: tw`mb-3 aspect-square max-h-48 grow basis-28 items-center justify-center rounded-full bg-surface`,
 

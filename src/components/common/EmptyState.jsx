@@ -30,10 +30,10 @@ const EmptyState = ({ icon, color = 'accent', title, message, action }) => {
         </Svg>
         {icon && <Icon name={icon} size={56} color={color} />}
       </View>
-      <AppText role="heading" variant="subtitle" style={styles.stateText}>
+      <AppText role="heading" variant="subtitle" style={styles.stateTitle}>
         {title}
       </AppText>
-      <AppText color="textMuted" style={styles.stateText}>
+      <AppText color="textMuted" style={styles.stateMessage}>
         {message}
       </AppText>
       {action && <Button style={styles.stateAction} {...action} />}

@@ -4,7 +4,7 @@ import StackScreen from '../common/StackScreen';
 const MissingSession = ({ onBack }) => (
   <StackScreen title="Session" onBack={onBack}>
     <EmptyState
-      icon="delete-empty-outline"
+      icon="trash-can-outline"
       title="This session is no longer here"
       message="It was deleted from this phone."
       action={{ label: 'Go back', onPress: onBack }}
