@@ -4,7 +4,13 @@ import { defineScreenshots, scrollContent } from './support/screenshots';
 const TAB_NAMES = ['Trends', 'Calendar', 'Records'];
 const SCROLL_TO_END_DISTANCE = 2000;
 
-const SCENARIOS_BY_STATE = { empty: 'empty', error: 'storageFailure', 'edge-cases': 'edgeCases' };
+const SCENARIOS_BY_STATE = {
+  empty: 'empty',
+  error: 'storageFailure',
+  'edge-cases': 'edgeCases',
+  inactive: 'inactive',
+  'long-history': 'longHistory',
+};
 
 defineScreenshots(
   'trends, calendar and records with a history',

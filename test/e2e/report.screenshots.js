@@ -29,6 +29,7 @@ defineScreenshots('the report', async ({ page, captureScreen }) => {
   await pressButton(page, 'About pronation');
   await captureScreen('report-pronation-help');
   await pressButton(page, 'Got it');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   await scrollToCard(page, 'Heart rate');
   await getHeartRateChart(page).click();
@@ -78,5 +79,6 @@ defineScreenshots('the report of a deleted session', async ({ page, captureScree
   await page.getByLabel('Delete session').first().dispatchEvent('click');
   await pressButton(page, 'Delete');
   await page.getByText('This session is no longer here').waitFor();
+  await page.getByText('Session deleted').waitFor({ state: 'hidden' });
   await captureScreen('report-deleted');
 });

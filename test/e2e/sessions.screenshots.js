@@ -11,7 +11,14 @@ const STATES = [
   { scenario: 'unreadableSessions', name: 'unreadable', text: 'could not be read' },
   { scenario: 'storageFailure', name: 'load-failure', text: 'Your sessions could not be loaded' },
   { scenario: 'edgeCases', name: 'longest-values', text: '12,345' },
+  { scenario: 'inactive', name: 'inactive', text: 'This week' },
 ];
+
+defineScreenshots('the sessions list: loading', async ({ page, captureScreen }) => {
+  await openApp(page, 'loading');
+  await page.getByLabel('Loading sessions').waitFor();
+  await captureScreen('sessions-loading');
+});
 
 defineScreenshots('the sessions list', async ({ page, captureScreen }) => {
   await openApp(page);

@@ -3,6 +3,8 @@ import { test } from '@playwright/test';
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const ALL_VIEWPORTS = [{ width: 320, height: 568 }, DEFAULT_VIEWPORT, { width: 430, height: 932 }];
 const VIEWPORTS = process.env.SCREENSHOT_VIEWPORTS === 'all' ? ALL_VIEWPORTS : [DEFAULT_VIEWPORT];
+const DEVELOPMENT_OVERLAY_CSS =
+  '[aria-label="Open simulator"], .__expo_fast_refresh { display: none !important; }';
 const TRANSITION_DURATION_MS = 400;
 
 const captureInBothThemes = async (page, name) => {
@@ -10,7 +12,10 @@ const captureInBothThemes = async (page, name) => {
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(TRANSITION_DURATION_MS);
-    await page.screenshot({ path: `screenshots/${width}x${height}-${colorScheme}/${name}.png` });
+    await page.screenshot({
+      path: `screenshots/${width}x${height}-${colorScheme}/${name}.png`,
+      style: DEVELOPMENT_OVERLAY_CSS,
+    });
   }
 };
 
