@@ -31,7 +31,7 @@ export const createCommonStyles = ({ tw }) => ({
   stateTitle: tw`max-w-62 text-center`,
   stateMessage: tw`max-w-72 text-center`,
   stateAction: tw`mt-3`,
-  illustration: tw`mb-3 aspect-square max-h-48 grow basis-28 items-center justify-center rounded-full bg-surface`,
+  illustration: tw`mb-3 aspect-square max-h-48 min-h-28 grow basis-28 items-center justify-center rounded-full bg-surface`,
 
   screen: tw`flex-1 bg-background`,
   screenContent: tw`grow gap-3 px-4`,

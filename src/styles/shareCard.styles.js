@@ -1,7 +1,7 @@
 import { CARD_SIZE } from '../theme/cardThemes';
 
 export const createShareScreenStyles = ({ tw }) => ({
-  chooser: tw`-mx-4 grow basis-72 justify-center gap-1`,
+  chooser: tw`-mx-4 min-h-72 grow basis-72 justify-center gap-1`,
   pager: tw`flex-1 justify-center overflow-hidden`,
   pages: tw`flex-row`,
   preview: tw`items-center justify-center overflow-hidden rounded-hero`,
