@@ -18,7 +18,7 @@ export const createSettingsStyles = ({ tw }) => ({
   segmentLabel: tw`shrink`,
 
   weekdays: tw`-mx-0.5 flex-row flex-wrap gap-y-1`,
-  weekdayCell: tw`px-0.5`,
+  weekdayCell: tw`min-w-touch px-0.5`,
   weekday: tw`min-h-14 items-center justify-center gap-0.5 rounded-2xl bg-surfaceRaised py-2`,
   enabledWeekday: tw`bg-button`,
   reminderRow: tw`min-h-12 flex-row items-center gap-2 border-t border-border py-2`,
