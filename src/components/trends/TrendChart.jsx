@@ -29,8 +29,9 @@ const TrendChart = ({ metric, weeks, selectedIndex, onSelectWeek }) => {
     if (index >= 0 && index < weeks.length) onSelectWeek(index);
   };
 
+  // A detector adopts new callbacks a frame late; the key stops a touch from using the old width.
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector key={width} gesture={gesture} touchAction="pan-y">
       <View
         accessible
         accessibilityRole="adjustable"
