@@ -1,3 +1,5 @@
+import { mean } from 'd3-array';
+import { roundToTenth } from '../../watch/core/detection/rounding';
 import { createRandom } from '../random/createRandom';
 import { generateHeartRate, isWithinRanges } from './sampleHeartRate';
 import { generateSwings } from './sampleSwings';
@@ -5,8 +7,6 @@ import { generateSwings } from './sampleSwings';
 const DEFAULT_START_MS = Date.UTC(2026, 5, 10, 17);
 const SECONDS_PER_SWING = 6;
 
-const roundToTenth = (value) => Math.round(value * 10) / 10;
-const calculateMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 const findMax = (values) => values.reduce((max, value) => Math.max(max, value), 0);
 
 export const calculateDurationS = ({ activeSeconds, pauses = [] }) =>
@@ -22,7 +22,7 @@ const summarizeSwings = (swings) => {
     forehandCount,
     backhandCount: swings.length - forehandCount,
     pronationCorrectCount: swings.filter((swing) => swing.pronationOk).length,
-    avgSpeedKmh: swings.length > 0 ? roundToTenth(calculateMean(speedsKmh)) : null,
+    avgSpeedKmh: swings.length > 0 ? roundToTenth(mean(speedsKmh)) : null,
     maxSpeedKmh: findMax(speedsKmh),
   };
 };
@@ -30,7 +30,7 @@ const summarizeSwings = (swings) => {
 const summarizeHeartRate = (hr, pauses) => {
   const activeBpms = hr.filter(({ t }) => !isWithinRanges(pauses, t)).map(({ bpm }) => bpm);
   return {
-    avgHr: activeBpms.length > 0 ? Math.round(calculateMean(activeBpms)) : null,
+    avgHr: activeBpms.length > 0 ? Math.round(mean(activeBpms)) : null,
     maxHr: hr.length > 0 ? findMax(hr.map(({ bpm }) => bpm)) : null,
   };
 };

@@ -1,8 +1,12 @@
-const KMH_PER_RAD_S = 0.9 * 3.6;
-const PRONATION_THRESHOLD_RAD_S = 10;
-const RALLY_END_PROBABILITY = 0.2;
+import {
+  EFFECTIVE_LEVER_M,
+  KMH_PER_M_S,
+  PRONATION_THRESHOLD_RAD_S,
+} from '../../watch/core/detection/detection.constants';
+import { roundToHundredth, roundToTenth } from '../../watch/core/detection/rounding';
 
-const roundTo = (value, scale) => Math.round(value * scale) / scale;
+const KMH_PER_RAD_S = EFFECTIVE_LEVER_M * KMH_PER_M_S;
+const RALLY_END_PROBABILITY = 0.2;
 
 /** Returns `swingCount` times in active seconds: rallies, short rests and a break between games. */
 const generateActiveTimes = (random, swingCount, activeSeconds) => {
@@ -28,14 +32,14 @@ const generateSwing = (random, t, skill, form) => {
   const side = random.drawBoolean(0.66) ? 'forehand' : 'backhand';
   const isForehand = side === 'forehand';
   const turnRadS = random.drawNear((isForehand ? 8.4 : 6) + 4.4 * skill + 8 * form, 8);
-  const pronationRadS = roundTo(Math.max(turnRadS, 0.5), 100);
+  const pronationRadS = roundToHundredth(Math.max(turnRadS, 0.5));
   const smashRadS = isForehand && random.drawBoolean(0.08) ? random.drawUniform(3, 11) : 0;
   const armRadS = random.drawNear((isForehand ? 18 : 15) + 4 * skill + 6 * form, 6) + smashRadS;
-  const peakGyroRadS = roundTo(Math.hypot(armRadS, pronationRadS), 100);
+  const peakGyroRadS = roundToHundredth(Math.hypot(armRadS, pronationRadS));
   return {
-    t: roundTo(t, 1000),
+    t: Math.round(t * 1000) / 1000,
     side,
-    speedKmh: roundTo(peakGyroRadS * KMH_PER_RAD_S, 10),
+    speedKmh: roundToTenth(peakGyroRadS * KMH_PER_RAD_S),
     pronationOk: isForehand && pronationRadS > PRONATION_THRESHOLD_RAD_S,
     pronationRadS,
     peakGyroRadS,
