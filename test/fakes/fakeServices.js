@@ -6,7 +6,7 @@ import { createFakeHealthStore } from './fakeHealthStore';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
 import { createFakeNotifications } from './fakeNotifications';
 
-export const createFakeLogger = () => {
+const createFakeLogger = () => {
   const entries = [];
   return { entries, logError: (message, error) => entries.push({ message, error }) };
 };

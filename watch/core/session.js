@@ -57,8 +57,7 @@ export const closePause = (session) => {
   session.pauseStartMs = null;
 };
 
-export const getActiveMs = (session) =>
-  (session.pauseStartMs ?? session.elapsedMs) - session.pausedMs;
+const getActiveMs = (session) => (session.pauseStartMs ?? session.elapsedMs) - session.pausedMs;
 
 export const getActiveSeconds = (session) => Math.floor(getActiveMs(session) / 1000);
 

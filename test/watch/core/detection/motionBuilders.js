@@ -2,7 +2,7 @@ import { createSwingDetector, detectSwings } from '../../../../watch/core/detect
 
 export const PROPERTY_OPTIONS = { seed: 20, numRuns: 200 };
 
-export const PULSE_SHAPES = {
+const PULSE_SHAPES = {
   gaussian: (offsetMs, durationMs) => Math.exp(-0.5 * (offsetMs / (durationMs / 5)) ** 2),
   halfSine: (offsetMs, durationMs) =>
     Math.abs(offsetMs) < durationMs / 2 ? Math.cos((Math.PI * offsetMs) / durationMs) : 0,
