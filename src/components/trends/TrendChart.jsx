@@ -1,8 +1,9 @@
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { findColumnIndex } from '../../charts/trendGeometry';
-import { createChartGesture } from '../../helpers/chartGesture.helper';
 import { describeChart, describeWeek } from '../../helpers/trends.helper';
+import useChartTouch from '../../hooks/useChartTouch';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useStyles from '../../hooks/useStyles';
 import { createTrendsStyles } from '../../styles/trends.styles';
@@ -20,18 +21,19 @@ const TrendChart = ({ metric, weeks, selectedIndex, onSelectWeek }) => {
   const columnWidth = width / weeks.length;
   const hasEarlierValues = weeks.slice(0, -1).some((week) => week[metric.field] !== null);
 
-  const gesture = createChartGesture(({ x }) =>
-    onSelectWeek(findColumnIndex(x, width, weeks.length)),
-  );
+  const { touchPoint, gesture } = useChartTouch();
+  const selectWeekAt = useEffectEvent((x) => onSelectWeek(findColumnIndex(x, width, weeks.length)));
+  useEffect(() => {
+    if (touchPoint) selectWeekAt(touchPoint.x);
+  }, [touchPoint]);
 
   const handleAccessibilityAction = ({ nativeEvent }) => {
     const index = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
     if (index >= 0 && index < weeks.length) onSelectWeek(index);
   };
 
-  // A detector adopts new callbacks a frame late; the key stops a touch from using the old width.
   return (
-    <GestureDetector key={width} gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
         accessibilityRole="adjustable"
