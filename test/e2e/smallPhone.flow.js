@@ -16,6 +16,8 @@ const listSmallControls = async (page) => {
   return controls.evaluateAll(
     (elements, minSize) =>
       elements
+        // The virtualized list can unmount a row between the query and this measurement.
+        .filter((element) => element.isConnected)
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
         .map(({ ariaLabel }) => ariaLabel),
     MIN_TOUCH_TARGET,
